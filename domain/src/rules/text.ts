@@ -1,0 +1,48 @@
+const NATURAL_SORT_DIGIT_COUNT = 12;
+
+/** Returns the key under which a reference is unique within its project. */
+export function getReferenceKey(reference: string): string {
+  return reference.normalize().trim().toLowerCase();
+}
+
+/** Folds case, accents and typographic punctuation, for matching and sorting. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[\u2018\u2019]/g, "'")
+    .replace(/[\u2010-\u2015]/g, '-')
+    .toLowerCase();
+}
+
+/** Returns a predicate that accepts normalised text containing every word of `query`. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return (normalizedText) => terms.every((term) => normalizedText.includes(term));
+}
+
+export function compareCodeUnits(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** Sorts a copy of `items` so that S-2 precedes S-10. Each key is computed once. */
+export function sortNaturally<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      key: normalizeSearchText(getText(item)).replace(/\d+/g, (digits) =>
+        digits.padStart(NATURAL_SORT_DIGIT_COUNT, '0'),
+      ),
+    }))
+    .sort((left, right) => compareCodeUnits(left.key, right.key))
+    .map(({ item }) => item);
+}
+
+/** Shortens `text` to `maxLength` code points, the ellipsis included. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { timestampSchema } from './fields';
+import { createPageSchema } from './pagination';
+
+export const NOTIFICATION_KINDS = ['upcoming', 'expired', 'unsafe', 'conflict'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const notificationPreferencesSchema = z.object({
+  kinds: z.record(z.enum(NOTIFICATION_KINDS), z.boolean()),
+  channels: z.object({ email: z.boolean(), push: z.boolean() }),
+});
+export type NotificationPreferences = z.infer<typeof notificationPreferencesSchema>;
+
+export const DEFAULT_NOTIFICATION_PREFERENCES: NotificationPreferences = {
+  kinds: { upcoming: true, expired: true, unsafe: true, conflict: true },
+  channels: { email: true, push: true },
+};
+
+const notificationSchema = z.object({
+  id: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  scaffoldId: z.string(),
+  scaffoldRef: z.string(),
+  projectName: z.string(),
+  dueAt: timestampSchema,
+  sentAt: timestampSchema,
+  readAt: timestampSchema.nullable(),
+});
+export type ScaffoldNotification = z.infer<typeof notificationSchema>;
+
+export const notificationPageSchema = createPageSchema(notificationSchema).extend({
+  unreadCount: z.int(),
+});
+export type NotificationPage = z.infer<typeof notificationPageSchema>;
