@@ -96,6 +96,7 @@ CREATE TABLE "inspections" (
 	"lng" double precision,
 	"photo_ids" uuid[] NOT NULL,
 	"request_hash" text NOT NULL,
+	"company_name" text NOT NULL,
 	"project_name" text NOT NULL,
 	"client" text,
 	"client_address" text,

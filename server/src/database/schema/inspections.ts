@@ -23,6 +23,7 @@ export const inspectionResultEnum = pgEnum('inspection_result', ['safe', 'incomp
 
 /** The facts that a report needs, as they were when the inspection was received. */
 const reportFactColumns = {
+  companyName: text().notNull(),
   projectName: text().notNull(),
   client: text(),
   clientAddress: text(),
