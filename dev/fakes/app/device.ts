@@ -1,0 +1,107 @@
+import type {
+  Connectivity,
+  DeviceClock,
+  Haptics,
+  LinkHandler,
+  LocationProvider,
+  LocationResult,
+} from '../../../app/src/platform/device';
+import { createEmitter } from './createEmitter';
+
+export interface FakeConnectivity extends Connectivity {
+  isConnected: () => boolean;
+  /** With `shouldNotify` false, the change emits no connectivity event. */
+  setConnected: (isConnected: boolean, options?: { shouldNotify: boolean }) => void;
+}
+
+export function createFakeConnectivity(): FakeConnectivity {
+  const emitter = createEmitter<boolean>();
+  let isConnected = true;
+  return {
+    subscribe: (listener) => {
+      listener(isConnected);
+      return emitter.subscribe(listener);
+    },
+    isConnected: () => isConnected,
+    setConnected: (value, { shouldNotify } = { shouldNotify: true }) => {
+      isConnected = value;
+      if (shouldNotify) emitter.emit(value);
+    },
+  };
+}
+
+/** Runs at the speed of the system clock, `offsetMs` ahead of it. */
+export interface FakeDeviceClock extends DeviceClock {
+  offsetMs: number;
+  timeZone: string;
+  setTime: (time: number) => void;
+}
+
+export function createFakeDeviceClock(): FakeDeviceClock {
+  const clock: FakeDeviceClock = {
+    offsetMs: 0,
+    timeZone: 'Europe/London',
+    getTime: () => Date.now() + clock.offsetMs,
+    getTimeZone: () => clock.timeZone,
+    setTime: (time) => {
+      clock.offsetMs = time - Date.now();
+    },
+  };
+  return clock;
+}
+
+export interface FakeLocationProvider extends LocationProvider {
+  /** With `pending`, a request never settles. */
+  status: LocationResult['status'] | 'pending';
+  positionAgeMs: number;
+}
+
+export function createFakeLocationProvider(deviceClock: DeviceClock): FakeLocationProvider {
+  const provider: FakeLocationProvider = {
+    status: 'found',
+    positionAgeMs: 0,
+    getCurrentPosition: () =>
+      new Promise((resolve) => {
+        const { status, positionAgeMs } = provider;
+        const measuredAt = deviceClock.getTime() - positionAgeMs;
+        const position = { lat: 53.79391, lng: -1.53872, accuracyMetres: 8, measuredAt };
+        if (status !== 'pending') resolve(status === 'found' ? { status, position } : { status });
+      }),
+  };
+  return provider;
+}
+
+export interface FakeHaptics extends Haptics {
+  readonly signals: ('success' | 'error')[];
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const signals: FakeHaptics['signals'] = [];
+  return {
+    signals,
+    signalSuccess: () => signals.push('success'),
+    signalError: () => signals.push('error'),
+  };
+}
+
+export interface FakeLinkHandler extends LinkHandler {
+  readonly sharedUrls: string[];
+  readonly openedUrls: string[];
+}
+
+export function createFakeLinkHandler(): FakeLinkHandler {
+  const handler: FakeLinkHandler = {
+    sharedUrls: [],
+    openedUrls: [],
+    shareUrl: (url) => {
+      handler.sharedUrls.push(url);
+      return Promise.resolve('shared');
+    },
+    openUrl: (url) => {
+      handler.openedUrls.push(url);
+      return Promise.resolve();
+    },
+    openSystemSettings: () => handler.openUrl('app-settings:'),
+  };
+  return handler;
+}

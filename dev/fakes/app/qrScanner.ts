@@ -1,0 +1,49 @@
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { CameraFailure, QrScannerProps } from '../../../app/src/platform/camera';
+import { createEmitter } from './createEmitter';
+
+export interface FakeQrScanner {
+  Component: ComponentType<QrScannerProps>;
+  /** The outcome of the next start-up. With `pending`, the camera never becomes ready. */
+  startupOutcome: 'ready' | 'pending' | CameraFailure;
+  isTorchOn: boolean;
+  isActive: () => boolean;
+  /** Delivers one camera frame that holds the QR codes `payloads` to the active view. */
+  emitFrame: (payloads: string[]) => void;
+}
+
+/** `preview` is rendered in place of the camera image. */
+export function createFakeQrScanner(preview: ReactNode = null): FakeQrScanner {
+  const frames = createEmitter<string[]>();
+
+  function reportStartup({ onStarting, onReady, onFailure }: QrScannerProps): void {
+    const outcome = scanner.startupOutcome;
+    if (outcome === 'ready' || outcome === 'pending') onStarting();
+    else onFailure(outcome);
+    if (outcome === 'ready') onReady({ hasTorch: true });
+  }
+
+  function setTorch(isTorchOn: boolean): void {
+    scanner.isTorchOn = isTorchOn;
+  }
+
+  function FakeQrScannerView(props: QrScannerProps): ReactNode {
+    const { isActive, isTorchOn, onDetect } = props;
+    const startCamera = useEffectEvent(() => reportStartup(props));
+    useEffect(() => {
+      if (isActive) startCamera();
+    }, [isActive]);
+    useEffect(() => (isActive ? frames.subscribe(onDetect) : undefined), [isActive, onDetect]);
+    useEffect(() => setTorch(isTorchOn), [isTorchOn]);
+    return preview;
+  }
+
+  const scanner: FakeQrScanner = {
+    Component: FakeQrScannerView,
+    startupOutcome: 'ready',
+    isTorchOn: false,
+    isActive: () => frames.getListenerCount() > 0,
+    emitFrame: frames.emit,
+  };
+  return scanner;
+}

@@ -1,0 +1,3 @@
+export * from './checkoutGateway';
+export * from './clock';
+export * from './mailer';

@@ -1,0 +1,17 @@
+import type { EmailMessage, Mailer } from '../../../server/src/adapters/mailer';
+
+export interface FakeMailer extends Mailer {
+  /** Oldest first. */
+  readonly sentEmails: EmailMessage[];
+}
+
+export function createFakeMailer(): FakeMailer {
+  const sentEmails: EmailMessage[] = [];
+  return {
+    sentEmails,
+    sendEmail: (message) => {
+      sentEmails.push(message);
+      return Promise.resolve();
+    },
+  };
+}
