@@ -15,7 +15,6 @@ CREATE TABLE "companies" (
 	"sub_state" "subscription_state" DEFAULT 'trial' NOT NULL,
 	"trial_ends_at" timestamp(3) with time zone NOT NULL,
 	"past_due_since" timestamp(3) with time zone,
-	"subscription_changed_at" timestamp(3) with time zone,
 	"payment_customer_id" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "companies_reminder_hours_check" CHECK ("companies"."reminder_hours" > 0),
@@ -69,10 +68,12 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_lower_case_check" CHECK ("users"."email" = lower("users"."email"))
 );
 --> statement-breakpoint
-CREATE TABLE "billing_webhook_events" (
+CREATE TABLE "subscription_events" (
 	"id" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
-	"received_at" timestamp(3) with time zone NOT NULL
+	"state" "subscription_state" NOT NULL,
+	"customer_id" text,
+	"occurred_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inspections" (
@@ -126,8 +127,13 @@ CREATE TABLE "photos" (
 	CONSTRAINT "photos_pkey" PRIMARY KEY("inspection_id","company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"completed_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"company_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"scaffold_id" uuid NOT NULL,
@@ -259,7 +265,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_fk" FOREIGN KEY ("company_
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "billing_webhook_events" ADD CONSTRAINT "billing_webhook_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_project_fk" FOREIGN KEY ("company_id","project_id") REFERENCES "public"."projects"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_scaffold_fk" FOREIGN KEY ("company_id","scaffold_id") REFERENCES "public"."scaffolds"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_inspector_fk" FOREIGN KEY ("company_id","inspector_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -284,11 +290,12 @@ ALTER TABLE "tags" ADD CONSTRAINT "tags_batch_fk" FOREIGN KEY ("company_id","bat
 CREATE INDEX "invites_inviter_index" ON "invites" USING btree ("company_id","inviter_id");--> statement-breakpoint
 CREATE INDEX "password_resets_user_index" ON "password_resets" USING btree ("user_id","company_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_user_index" ON "refresh_tokens" USING btree ("user_id","company_id");--> statement-breakpoint
-CREATE INDEX "billing_webhook_events_company_index" ON "billing_webhook_events" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "subscription_events_company_index" ON "subscription_events" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "inspections_project_index" ON "inspections" USING btree ("project_id","company_id","inspected_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_scaffold_index" ON "inspections" USING btree ("scaffold_id","company_id","inspected_at","result","id","next_due_at");--> statement-breakpoint
 CREATE INDEX "inspections_inspector_index" ON "inspections" USING btree ("inspector_id","company_id");--> statement-breakpoint
-CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","company_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","company_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "project_inspectors_user_index" ON "project_inspectors" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE INDEX "project_interval_changes_project_index" ON "project_interval_changes" USING btree ("project_id","company_id");--> statement-breakpoint
 CREATE INDEX "scaffold_events_scaffold_index" ON "scaffold_events" USING btree ("scaffold_id","company_id");--> statement-breakpoint

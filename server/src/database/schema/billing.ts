@@ -1,16 +1,19 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { companies } from './accounts';
+import { companies, subscriptionStateEnum } from './accounts';
 import { instant } from './columns';
 
-/** The `webhook-id` of each processed event, so that a repeat changes nothing. */
-export const billingWebhookEvents = pgTable(
-  'billing_webhook_events',
+/** Every change from the webhook or an operator. A company's subscription is derived from these. */
+export const subscriptionEvents = pgTable(
+  'subscription_events',
   {
+    /** The `webhook-id` header, so that a repeated delivery changes nothing. */
     id: text().primaryKey(),
     companyId: uuid()
       .notNull()
       .references(() => companies.id),
-    receivedAt: instant().notNull(),
+    state: subscriptionStateEnum().notNull(),
+    customerId: text(),
+    occurredAt: instant().notNull(),
   },
-  (table) => [index('billing_webhook_events_company_index').on(table.companyId)],
+  (table) => [index('subscription_events_company_index').on(table.companyId)],
 );

@@ -1,5 +1,6 @@
 import { NOTIFICATION_KINDS } from '@putlog/domain';
-import { index, pgEnum, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { bigint, index, pgEnum, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { createTenantForeignKey, instant } from './columns';
 import { scaffolds } from './scaffolds';
@@ -9,7 +10,7 @@ export const notificationKindEnum = pgEnum('notification_kind', NOTIFICATION_KIN
 export const notifications = pgTable(
   'notifications',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     companyId: uuid().notNull(),
     userId: uuid().notNull(),
     scaffoldId: uuid().notNull(),
@@ -32,6 +33,7 @@ export const notifications = pgTable(
       [table.companyId, table.scaffoldId],
       scaffolds,
     ),
-    index('notifications_user_index').on(table.userId, table.companyId, table.sentAt, table.id),
+    index('notifications_user_index').on(table.userId, table.companyId, table.id),
+    index('notifications_unread_index').on(table.userId).where(isNull(table.readAt)),
   ],
 );
