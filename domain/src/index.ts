@@ -28,6 +28,8 @@ export * from './schemas/tag';
 export * from './schemas/tagOrder';
 export * from './schemas/team';
 export * from './schemas/user';
+export * from './wording/fileNames';
 export * from './wording/labels';
+export * from './wording/notification';
 export * from './wording/quantity';
 export * from './wording/time';

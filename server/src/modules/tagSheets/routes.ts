@@ -1,0 +1,3 @@
+import type { RoutePlugin } from '../../http/RoutePlugin';
+
+export const registerTagSheetRoutes: RoutePlugin = () => undefined;
