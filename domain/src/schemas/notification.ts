@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { timestampSchema } from './fields';
-import { createPageSchema } from './pagination';
+import { createPageSchema, pageQuerySchema } from './pagination';
 
 export const NOTIFICATION_KINDS = ['upcoming', 'expired', 'unsafe', 'conflict'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -32,3 +32,17 @@ export const notificationPageSchema = createPageSchema(notificationSchema).exten
   unreadCount: z.int(),
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
+
+const notificationIdSchema = z.string().regex(/^\d{1,15}$/, 'Use an id from the notification list');
+
+export const notificationPageQuerySchema = pageQuerySchema.extend({
+  cursor: notificationIdSchema.optional(),
+});
+
+/** With neither field, every notification of the user is marked. */
+export const markNotificationsReadRequestSchema = z.object({
+  ids: z.array(notificationIdSchema).optional(),
+  /** Leaves unread whatever was sent after this notification. */
+  newestId: notificationIdSchema.optional(),
+});
+export type MarkNotificationsReadRequest = z.infer<typeof markNotificationsReadRequestSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MAX_ADDRESS_LENGTH } from '../limits';
 import { createRequiredTextSchema, timestampSchema } from './fields';
+import { createPageSchema } from './pagination';
 import { createTagBatchRequestSchema } from './tag';
 
 export const TAG_ORDER_STATES = ['requested', 'shipped'] as const;
@@ -14,6 +15,8 @@ export const tagOrderSchema = z.object({
   shippedAt: timestampSchema.nullable(),
 });
 export type TagOrder = z.infer<typeof tagOrderSchema>;
+
+export const tagOrderPageSchema = createPageSchema(tagOrderSchema);
 
 export const createTagOrderRequestSchema = createTagBatchRequestSchema.extend({
   deliveryAddress: createRequiredTextSchema('Enter a delivery address', MAX_ADDRESS_LENGTH),

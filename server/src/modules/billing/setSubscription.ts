@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, type SubscriptionState, toTimestamp } from '@putlog/domain';
+import { eq } from 'drizzle-orm';
+import { runInTransaction } from '../../database/connection';
+import { getOnlyRow } from '../../database/queries';
+import { companies, users } from '../../database/schema/accounts';
+import type { ServerDependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
+import { recordSubscriptionEvent } from './recordSubscriptionEvent';
+
+interface SubscriptionChange {
+  /** The email address of any member of the company. */
+  email: string;
+  state: SubscriptionState;
+  /** With the state `trial`, the trial ends this many days from now. */
+  trialDays: number;
+}
+
+/** Records an operator's change and returns the company as it is afterwards. */
+export function setSubscription(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  { email, state, trialDays }: SubscriptionChange,
+): Promise<typeof companies.$inferSelect> {
+  return runInTransaction(database, async (transaction) => {
+    const [member] = await transaction
+      .select({ companyId: users.companyId })
+      .from(users)
+      .where(eq(users.email, email));
+    if (!member) throw new ApiError('NOT_FOUND', `no user has the email ${email}`);
+
+    const now = clock.now().getTime();
+    const isMemberCompany = eq(companies.id, member.companyId);
+    await recordSubscriptionEvent(transaction, {
+      id: `operator_${randomUUID()}`,
+      companyId: member.companyId,
+      state,
+      occurredAt: toTimestamp(now),
+    });
+    if (state === 'trial') {
+      const trialEndsAt = toTimestamp(now + trialDays * DAY_MS);
+      await transaction.update(companies).set({ trialEndsAt }).where(isMemberCompany);
+    }
+    return getOnlyRow(await transaction.select().from(companies).where(isMemberCompany));
+  });
+}
