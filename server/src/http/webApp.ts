@@ -1,0 +1,47 @@
+import path from 'node:path';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from './ApiError';
+
+/** Serves the web build, and its index.html for every client-side route. */
+export async function registerWebApp(
+  server: FastifyInstance,
+  { webDirectory, publicUrl }: { webDirectory: string; publicUrl: string },
+): Promise<void> {
+  const isHttps = publicUrl.startsWith('https:');
+  await server.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // The QR decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web inserts its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        // Queued photos are shown and read through object URLs.
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+    strictTransportSecurity: isHttps,
+  });
+
+  const hashedAssetDirectory = path.join(webDirectory, 'assets', path.sep);
+  await server.register(fastifyStatic, {
+    root: webDirectory,
+    preCompressed: true,
+    setHeaders: (reply, filePath) => {
+      const isHashed = filePath.startsWith(hashedAssetDirectory);
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  server.setNotFoundHandler(({ method, url }, reply) => {
+    const isFileRequest = path.posix.extname(url.replace(/\?.*/, '')) !== '';
+    if (isFileRequest || (method !== 'GET' && method !== 'HEAD')) {
+      throw new ApiError('NOT_FOUND', `no file or page matches this ${method} request`);
+    }
+    return reply.sendFile('index.html');
+  });
+}

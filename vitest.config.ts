@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config';
+
+const TIMEOUT_MS = 60_000;
+
+// Jest runs the app's *.test.tsx files under its React Native preset.
+export default defineConfig({
+  test: {
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
+      {
+        extends: true,
+        test: {
+          name: 'integration',
+          include: ['{app,dev,server}/**/*.test.ts'],
+          globalSetup: 'server/test/globalSetup.ts',
+          // Files share one module cache for each worker, so that the server is imported once.
+          isolate: false,
+          restoreMocks: true,
+          unstubGlobals: true,
+        },
+      },
+    ],
+  },
+});
