@@ -3,6 +3,8 @@ import { companySettingsSchema } from './company';
 import { emailSchema, existingPasswordSchema, newPasswordSchema, timeZoneSchema } from './fields';
 import { profileSchema, userSchema } from './user';
 
+export const PASSWORD_RESET_VALIDITY_MINUTES = 60;
+
 const MAX_TOKEN_LENGTH = 200;
 const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
 
@@ -42,6 +44,15 @@ export const acceptInviteRequestSchema = linkTokenRequestSchema.extend({
 export type AcceptInviteRequest = z.infer<typeof acceptInviteRequestSchema>;
 
 export const forgotPasswordRequestSchema = z.object({ email: emailSchema });
+
+/** The same for every address, whether or not it has an account. */
+export const forgotPasswordResponseSchema = z.object({
+  isEmailEnabled: z.boolean(),
+  supportEmail: z.string().nullable(),
+});
+export type ForgotPasswordResponse = z.infer<typeof forgotPasswordResponseSchema>;
+
+export const passwordResetLookupSchema = userSchema.pick({ email: true });
 
 export const resetPasswordRequestSchema = linkTokenRequestSchema.extend({
   password: newPasswordSchema,

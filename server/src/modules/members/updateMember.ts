@@ -1,0 +1,42 @@
+import type { Member, UpdateMemberRequest } from '@putlog/domain';
+import { and, eq } from 'drizzle-orm';
+import { runInTransaction } from '../../database/connection';
+import { users } from '../../database/schema/accounts';
+import type { ServerDependencies } from '../../dependencies';
+import { assertWriteAccess, type Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
+import { revokeUserSessions } from '../auth/sessions';
+import { lockCompany } from '../companies/lockCompany';
+import { MEMBER_COLUMNS } from '../users/columns';
+
+/** A read-only company can still deactivate a member. One active manager always remains. */
+export async function updateMember(
+  { database }: Pick<ServerDependencies, 'database'>,
+  actor: Actor,
+  memberId: string,
+  { role, active }: UpdateMemberRequest,
+): Promise<Member> {
+  const isDeactivationOnly = active === false && role === undefined;
+  if (!isDeactivationOnly) assertWriteAccess(actor);
+  const isInCompany = eq(users.companyId, actor.companyId);
+
+  return runInTransaction(database, async (transaction) => {
+    await lockCompany(transaction, actor.companyId);
+    const [member] = await transaction
+      .update(users)
+      .set({ role: role ?? users.role, active: active ?? users.active })
+      .where(and(isInCompany, eq(users.id, memberId)))
+      .returning(MEMBER_COLUMNS);
+    if (!member) throw new ApiError('NOT_FOUND', `member ${memberId} does not exist`);
+
+    const activeManagerCount = await transaction.$count(
+      users,
+      and(isInCompany, eq(users.role, 'manager'), eq(users.active, true)),
+    );
+    if (activeManagerCount === 0) {
+      throw new ApiError('LAST_MANAGER', `member ${memberId} is the last active manager`);
+    }
+    if (!member.active) await revokeUserSessions(transaction, memberId);
+    return member;
+  });
+}
