@@ -2,6 +2,7 @@ import type { RoutePlugin } from '../http/RoutePlugin';
 import { registerAuthRoutes } from './auth/routes';
 import { registerBillingRoutes } from './billing/routes';
 import { registerCompanyRoutes } from './companies/routes';
+import { registerDownloadRoutes } from './downloads/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerHistoryRoutes } from './history/routes';
 import { registerInspectionRoutes } from './inspections/routes';
@@ -24,6 +25,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerBillingRoutes,
   registerCompanyRoutes,
+  registerDownloadRoutes,
   registerHealthRoutes,
   registerHistoryRoutes,
   registerInspectionRoutes,

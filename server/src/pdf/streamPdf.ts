@@ -7,15 +7,16 @@ export type DrawingSteps = Generator<void, void> | AsyncGenerator<void, void>;
 
 /** Returns a PDF as a stream. `drawContent` advances only as fast as the stream is read. */
 export function streamPdf(
-  info: PDFKit.DocumentInfo,
+  options: PDFKit.PDFDocumentOptions,
   drawContent: (document: PDFKit.PDFDocument) => DrawingSteps,
 ): Readable {
   async function* generateChunks(): AsyncGenerator<Buffer | string> {
     const document = new PDFDocument({
+      ...options,
       autoFirstPage: false,
       displayTitle: true,
       lang: 'en-GB',
-      info: { ...info, Creator: 'Putlog' },
+      info: { ...options.info, Creator: 'Putlog' },
     });
     const steps = drawContent(document);
     while (!(await steps.next()).done) {

@@ -25,17 +25,3 @@ export const PDF_COLORS = {
   danger: '#C01F1F',
   dangerTint: '#FDEAEA',
 } as const;
-
-export interface TextStyle {
-  font: keyof typeof FONT_PATHS;
-  /** In points. */
-  size: number;
-  color: string;
-}
-
-export function applyTextStyle(
-  document: PDFKit.PDFDocument,
-  { font, size, color }: TextStyle,
-): PDFKit.PDFDocument {
-  return document.font(FONT_PATHS[font], size).fillColor(color);
-}

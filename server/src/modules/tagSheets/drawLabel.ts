@@ -1,6 +1,7 @@
 import { formatTagCode, getTagPayload } from '@putlog/domain';
 import QRCode from 'qrcode';
 import { drawBrandMark } from '../../pdf/drawBrandMark';
+import { collapseWhiteSpace } from '../../pdf/text';
 import { FONT_PATHS, PDF_COLORS } from '../../pdf/theme';
 
 const QUIET_ZONE_MODULE_COUNT = 4;
@@ -46,7 +47,7 @@ export function drawLabel(document: PDFKit.PDFDocument, code: string, companyNam
     .font(FONT_PATHS.bold, 6.2)
     .text('Scan with Putlog before use', x, 18.5, { width })
     .font(FONT_PATHS.regular, 3.4)
-    .text(companyName.replace(/\s+/g, ' '), x, 46.3, { width, height: 12.5, ellipsis: true });
+    .text(collapseWhiteSpace(companyName), x, 46.3, { width, height: 12.5, ellipsis: true });
   document
     .moveTo(x, 43.6)
     .lineTo(x + width, 43.6)

@@ -15,10 +15,11 @@ interface TagSheet {
 /** Returns a print-ready PDF with one label for each of `codes`. */
 export function renderTagSheet({ companyName, codes, paperSize }: TagSheet): Readable {
   const layout = SHEET_LAYOUTS[paperSize];
-  return streamPdf({ Title: 'Putlog tags', Author: companyName }, function* (document) {
+  const info = { Title: 'Putlog tags', Author: companyName };
+  return streamPdf({ size: paperSize, margin: 0, info }, function* (document) {
     for (const [codeIndex, code] of codes.entries()) {
       const labelIndex = codeIndex % (layout.columnCount * layout.rowCount);
-      if (labelIndex === 0) document.addPage({ size: paperSize, margin: 0 });
+      if (labelIndex === 0) document.addPage();
       const { x, y } = getLabelOrigin(layout, labelIndex);
       document
         .save()
