@@ -65,9 +65,15 @@ export function describeNotification(
   };
 }
 
-/** Returns, for example, "3 scaffolds have expired". */
-export function describeNotificationCount(kind: NotificationKind, scaffoldCount: number): string {
-  const { singularPredicate, pluralPredicate } = WORDING_BY_KIND[kind];
-  const predicate = scaffoldCount === 1 ? singularPredicate : pluralPredicate;
-  return `${formatCount(scaffoldCount, 'scaffold')} ${predicate}`;
+/** Returns, for example, "3 scaffolds have expired and 1 scaffold is due for inspection". */
+export function describeNotificationCounts(
+  counts: { kind: NotificationKind; totalCount: number }[],
+): string {
+  return counts
+    .map(({ kind, totalCount }) => {
+      const { singularPredicate, pluralPredicate } = WORDING_BY_KIND[kind];
+      const predicate = totalCount === 1 ? singularPredicate : pluralPredicate;
+      return `${formatCount(totalCount, 'scaffold')} ${predicate}`;
+    })
+    .join(' and ');
 }

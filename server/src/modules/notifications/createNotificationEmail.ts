@@ -1,6 +1,6 @@
 import {
   describeNotification,
-  describeNotificationCount,
+  describeNotificationCounts,
   formatNumber,
   type NotificationKind,
   type ScaffoldNotification,
@@ -42,10 +42,8 @@ export function createNotificationEmail(
     }),
   );
   const totalCount = groups.reduce((sum, group) => sum + group.totalCount, 0);
-  const summary = groups
-    .map((group) => describeNotificationCount(group.kind, group.totalCount))
-    .join(' and ');
-  const heading = totalCount === 1 && items[0] ? items[0].label : summary;
+  const heading =
+    totalCount === 1 && items[0] ? items[0].label : describeNotificationCounts(groups);
   return {
     to: email,
     content: {
