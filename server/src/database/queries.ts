@@ -1,3 +1,4 @@
+import { and, type Column, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from './connection';
 
 /**
@@ -20,4 +21,25 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('Expected the statement to return 1 row, received 0');
   return row;
+}
+
+/** Maps each key of `columns` to a placeholder of that name, encoded as the column's type. */
+export function createPlaceholders<Key extends string>(
+  columns: Record<Key, Column>,
+): Record<Key, SQL> {
+  return Object.fromEntries(
+    Object.entries<Column>(columns).map(([key, column]) => [
+      key,
+      sql`${sql.param(sql.placeholder(key), column)}`,
+    ]),
+  ) as Record<Key, SQL>;
+}
+
+/** Matches the row of `table` with this `id`, unless it belongs to another company. */
+export function matchTenantRow(
+  table: { companyId: Column; id: Column },
+  companyId: string | Placeholder,
+  id: string | Placeholder,
+): SQL | undefined {
+  return and(eq(table.companyId, companyId), eq(table.id, id));
 }
