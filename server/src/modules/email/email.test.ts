@@ -1,0 +1,141 @@
+import { once } from 'node:events';
+import { runOnce } from 'graphile-worker';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { setUpTestServer } from '../../../test/testServer';
+import { createSmtpMailer } from '../../adapters/smtpMailer';
+import { runInTransaction } from '../../database/connection';
+import { getLastHourlyJobRun } from '../../jobs/runHourlyJob';
+import { createWorkerOptions, startWorker } from '../../jobs/worker';
+import { createLogger } from '../../logger';
+import { enqueueEmail } from './enqueueEmail';
+
+const CONTENT = { subject: 'Subject', heading: 'Heading', paragraphs: ['Paragraph'] };
+
+const server = setUpTestServer({ logger: createLogger('silent') });
+let receivedEmails;
+let isRefusing;
+let mailer;
+
+const smtpServer = new SMTPServer({
+  disabledCommands: ['STARTTLS'],
+  disableReverseLookup: true,
+  allowInsecureAuth: true,
+  onAuth: ({ username, password }, _session, callback) =>
+    callback(null, { user: password === 'p@ss:word' ? username : undefined }),
+  onRcptTo: (_address, _session, callback) =>
+    callback(
+      isRefusing ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : null,
+    ),
+  onData: async (stream, _session, callback) => {
+    receivedEmails.push(await simpleParser(stream));
+    callback();
+  },
+});
+
+beforeAll(async () => {
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  mailer = createSmtpMailer({
+    url: `smtp://putlog:p%40ss%3Aword@127.0.0.1:${smtpServer.server.address().port}`,
+    from: 'Putlog <alerts@example.com>',
+  });
+});
+afterAll(() => new Promise((resolve) => smtpServer.close(resolve)));
+beforeEach(() => {
+  receivedEmails = [];
+  isRefusing = false;
+});
+
+function enqueueTestEmail(content = CONTENT) {
+  return runInTransaction(server.database, (transaction) =>
+    enqueueEmail(transaction, 'manager@example.com', content),
+  );
+}
+
+function runQueuedJobs(overrides = {}) {
+  return runOnce(createWorkerOptions({ ...server, mailer, ...overrides }));
+}
+
+async function listJobs() {
+  return (await server.database.$client.query('select * from graphile_worker.jobs')).rows;
+}
+
+test("sends HTML and plain text over SMTP, with users' text left as text", async () => {
+  await enqueueTestEmail({
+    subject: 'Gerüst 🚧\r\nBcc: other@example.com',
+    heading: '<b>Gerüst</b>',
+    paragraphs: ['Smith & "Sons" <script>'],
+    items: [
+      {
+        label: '<i>S-01',
+        description: '<img src=x>',
+        url: 'https://example.com/"x',
+        tone: 'danger',
+      },
+    ],
+    action: { label: 'Open', url: 'https://example.com/?a=1&b=2' },
+  });
+  await runQueuedJobs();
+
+  const [{ from, to, subject, headers, text, html }] = receivedEmails;
+  expect(from.value).toEqual([{ name: 'Putlog', address: 'alerts@example.com' }]);
+  expect(to.text).toBe('manager@example.com');
+  expect(subject).toContain('Gerüst 🚧');
+  expect(headers.has('bcc')).toBe(false);
+  expect(text).toContain('Smith & "Sons" <script>');
+  expect(text).toContain('Open: https://example.com/?a=1&b=2');
+  expect(html).toContain('&lt;b&gt;Gerüst&lt;/b&gt;');
+  expect(html).toContain('href="https://example.com/&quot;x"');
+  expect(html).not.toMatch(/<(b|i|img|script)\b/);
+});
+
+test('retries a refused email and delivers it once', async () => {
+  isRefusing = true;
+  await enqueueTestEmail();
+  await runQueuedJobs();
+  expect(receivedEmails).toEqual([]);
+  const [job] = await listJobs();
+  expect(job.last_error).toContain('451');
+
+  isRefusing = false;
+  await server.database.$client.query(
+    'select graphile_worker.reschedule_jobs($1, run_at := now())',
+    [[job.id]],
+  );
+  await runQueuedJobs();
+  expect(receivedEmails).toHaveLength(1);
+  expect(await listJobs()).toEqual([]);
+});
+
+test('enqueues nothing when the transaction rolls back', async () => {
+  const operation = runInTransaction(server.database, async (transaction) => {
+    await enqueueEmail(transaction, 'manager@example.com', CONTENT);
+    throw new Error('rollback');
+  });
+  await expect(operation).rejects.toThrow('rollback');
+  expect(await listJobs()).toEqual([]);
+});
+
+test('discards emails when no mailer is configured', async () => {
+  await enqueueTestEmail();
+  await runQueuedJobs({ mailer: null });
+  expect(await listJobs()).toEqual([]);
+});
+
+test('a started worker sends queued emails and runs the hourly job that it missed', async () => {
+  await server.database.$client.query(
+    `insert into graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
+     values ('hourly', now() - interval '2 days', now() - interval '1 day')`,
+  );
+  await enqueueTestEmail();
+  const worker = await startWorker({ ...server, mailer });
+  try {
+    await expect.poll(() => receivedEmails.length, { timeout: 15_000 }).toBe(1);
+    await expect
+      .poll(() => getLastHourlyJobRun(server.database), { timeout: 15_000 })
+      .not.toBeNull();
+  } finally {
+    await worker.stop();
+  }
+});

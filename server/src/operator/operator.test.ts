@@ -1,0 +1,103 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DAY_MS, getWriteAccess } from '@putlog/domain';
+import { expect, test } from 'vitest';
+import { addMember, getLinkToken, signUpCompany } from '../../test/accounts';
+import { setUpTestServer } from '../../test/testServer';
+import { createOperatorProgram } from './createOperatorProgram';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+const server = setUpTestServer();
+
+async function runCommand(...commandArguments) {
+  let output = '';
+  const program = createOperatorProgram(
+    () => server,
+    (text) => (output += text),
+  );
+  for (const command of program.commands)
+    command.exitOverride().configureOutput({ writeErr: () => undefined });
+  await program.parseAsync(commandArguments, { from: 'user' });
+  return output;
+}
+
+test("an inspector's tag order is emailed to support, listed, printed and shipped", async () => {
+  const manager = await signUpCompany(server, { companyName: 'Quay \u001b[2JScaffolding' });
+  const inspector = await addMember(server, manager);
+  const { status, body: order } = await inspector.post('/tag-orders', {
+    quantity: 30,
+    deliveryAddress: ' 12 Quay Street,\nLeeds ',
+  });
+  expect(status).toBe(201);
+  expect(order).toMatchObject({ quantity: 30, state: 'requested', shippedAt: null });
+  expect((await manager.get('/sync/tags')).body.tags).toHaveLength(24 + 30);
+
+  await server.runQueuedJobs();
+  const supportEmail = server.mailer.sentEmails.find(({ to }) => to === 'support@example.com');
+  expect(supportEmail.text).toContain(`print-tag-order ${order.id}`);
+
+  const listing = await runCommand('list-tag-orders');
+  expect(listing).toContain(`${order.id}  requested  30 tags`);
+  expect(listing).toContain('12 Quay Street, Leeds');
+  expect(listing).not.toContain('\u001b');
+
+  const outputPath = path.join(server.photoDirectory, 'order.pdf');
+  expect(await runCommand('print-tag-order', order.id, outputPath, '--paper-size', 'Letter')).toBe(
+    `Wrote 30 labels to ${outputPath}`,
+  );
+  expect(await readFile(outputPath, 'latin1')).toContain('/MediaBox [0 0 612 792]');
+
+  await runCommand('ship-tag-order', order.id);
+  const { items } = (await manager.get('/tag-orders')).body;
+  expect(items).toEqual([{ ...order, state: 'shipped', shippedAt: expect.any(String) }]);
+  expect(await runCommand('list-tag-orders')).toBe('No tag orders.');
+  expect(await runCommand('list-tag-orders', '--all')).toContain(`${order.id}  shipped`);
+
+  server.clock.advanceBy(DAY_MS);
+  await runCommand('ship-tag-order', order.id);
+  expect((await manager.get('/tag-orders')).body.items).toEqual(items);
+});
+
+test('refuses a tag order over the batch limit or without an address, naming each field', async () => {
+  const manager = await signUpCompany(server);
+  const response = await manager.post('/tag-orders', { quantity: 1001, deliveryAddress: ' ' });
+  expect(response.body.error.details).toEqual([
+    { path: 'quantity', message: 'Enter a number of tags from 1 to 1,000' },
+    { path: 'deliveryAddress', message: 'Enter a delivery address' },
+  ]);
+  expect((await manager.get('/tag-orders')).body.items).toEqual([]);
+});
+
+test('set-subscription sets the state and can restart a trial', async () => {
+  const manager = await signUpCompany(server);
+  const email = ` ${manager.user.email.toUpperCase()} `;
+  expect(await runCommand('set-subscription', email, 'expired')).toBe('Test Scaffolding: expired');
+  expect((await manager.post('/projects', { name: 'Riverside' })).status).toBe(402);
+
+  await runCommand('set-subscription', email, 'trial', '--trial-days', '30');
+  const { body: billing } = await manager.get('/billing');
+  expect(getWriteAccess(billing, server.clock.now().getTime())).toEqual({
+    isAllowed: true,
+    remainingDays: 30,
+  });
+});
+
+test('print-reset-link prints a link that resets the password', async () => {
+  const { email } = (await signUpCompany(server)).user;
+  const password = 'new-password-1';
+  const token = getLinkToken(await runCommand('print-reset-link', email));
+  await server.post('/auth/password/reset', { token, password });
+  expect((await server.post('/auth/login', { email, password })).status).toBe(200);
+});
+
+test.each([
+  [['ship-tag-order', '42'], 'Use an id that list-tag-orders prints'],
+  [['ship-tag-order', UNKNOWN_ID], `tag order ${UNKNOWN_ID} does not exist`],
+  [['set-subscription', 'nobody@example.com', 'paid'], 'trial, active, past_due, expired'],
+  [['set-subscription', 'nobody@example.com', 'trial', '--trial-days', '0'], 'from 1 to 365'],
+  [['set-subscription', 'nobody@example.com', 'active'], 'no user has the email'],
+  [['print-reset-link', 'nobody@example.com'], 'no active user has the email'],
+])('rejects %j with a message that names the cause', async (commandArguments, expectedMessage) => {
+  await expect(runCommand(...commandArguments)).rejects.toThrow(expectedMessage);
+});
