@@ -1,0 +1,2 @@
+// The entry point of debug builds. Metro serves entry points only from within app/.
+import '../../dev/phone/main';
