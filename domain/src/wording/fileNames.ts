@@ -4,6 +4,7 @@ import { formatZonedTime } from './time';
 
 /** At 4 bytes per code point, this leaves 75 of a file name's 255 bytes for dates and suffixes. */
 const MAX_SUBJECT_LENGTH = 45;
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 export interface FileMetadata {
   fileName: string;
@@ -16,10 +17,9 @@ function createFileName(
   suffixes: (string | undefined)[],
   extension: string,
 ): string {
-  const slug = Array.from(subject.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-'))
+  const slug = Array.from(subject.match(WORD_PATTERN)?.join('-') ?? '')
     .slice(0, MAX_SUBJECT_LENGTH)
-    .join('')
-    .replace(/^-|-$/g, '');
+    .join('');
   return `${[slug, ...suffixes].filter(Boolean).join('_')}.${extension}`;
 }
 
