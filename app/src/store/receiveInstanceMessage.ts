@@ -1,0 +1,21 @@
+import type { AsyncAppThunk } from './AppThunk';
+import { restorePreferences } from './preferences/preferenceThunks';
+import { loadQueue } from './queue/queuePersistence';
+import { restoreSession } from './session/startSession';
+import { ignoreFailure, lockUserStorage, type StorageTopic } from './storageAccess';
+
+const RELOAD_BY_TOPIC: Partial<Record<string, () => AsyncAppThunk>> = {
+  session: restoreSession,
+  preferences: restorePreferences,
+  userData: () => (dispatch) =>
+    dispatch(lockUserStorage((storage) => dispatch(loadQueue(storage)))),
+} satisfies Record<StorageTopic, () => AsyncAppThunk>;
+
+/** Reads again the part of storage that another app instance has changed. Never rejects. */
+export function receiveInstanceMessage(topic: string): AsyncAppThunk {
+  return async (dispatch, _getState, { runCoalesced }) => {
+    const reloadTopic = RELOAD_BY_TOPIC[topic];
+    if (!reloadTopic) return;
+    await runCoalesced(`reload/${topic}`, () => dispatch(reloadTopic())).catch(ignoreFailure);
+  };
+}

@@ -1,0 +1,35 @@
+import type { Scaffold, Snapshot } from '@putlog/domain';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Failure } from '../../services/failure';
+import type { SnapshotChange } from '../../services/sync/snapshotManifest';
+import { resetUserData } from '../session/sessionSlice';
+
+interface SnapshotState {
+  /** The latest response of `GET /sync/tags`. */
+  base: Snapshot | null;
+  etag: string | null;
+  /** Server time at which `base` was last confirmed. */
+  syncedAt: number | null;
+  /** Responses received since `base` was requested, oldest first. */
+  changes: SnapshotChange[];
+  /** Dismantled scaffolds seen since the app started. They are final, and no snapshot holds them. */
+  dismantledScaffolds: Scaffold[];
+  refreshFailure: Failure | null;
+}
+
+const initialState: SnapshotState = {
+  base: null,
+  etag: null,
+  syncedAt: null,
+  changes: [],
+  dismantledScaffolds: [],
+  refreshFailure: null,
+};
+
+export const updateSnapshotState = createAction<Partial<SnapshotState>>('snapshot/update');
+
+/** A plain reducer, because `createSlice` would proxy and deeply freeze every row of `base`. */
+export function reduceSnapshot(state = initialState, action: UnknownAction): SnapshotState {
+  if (resetUserData.match(action)) return initialState;
+  return updateSnapshotState.match(action) ? { ...state, ...action.payload } : state;
+}
