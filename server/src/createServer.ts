@@ -25,6 +25,11 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
+  server.addHook('preClose', (done) => {
+    // Otherwise a connection that is busy now stays open after its response, and delays the close.
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
 
   server.register((scope) => registerApi(scope, dependencies), { prefix: '/api' });
   const { webDirectory, publicUrl } = settings;

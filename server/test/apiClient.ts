@@ -31,9 +31,3 @@ export function createApiClient(serverUrl: string, accessToken?: string) {
     delete: (path: string, headers = {}) => sendRequest('DELETE', path, undefined, headers),
   };
 }
-
-/** Returns the error code of a refused request, or else its HTTP status. */
-export async function getOutcome(response) {
-  const { status, body } = await response;
-  return body.error?.code ?? status;
-}

@@ -4,6 +4,8 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from './ApiError';
 
+const FILE_EXTENSION_PATTERN = /^[^?]*\.\w+(\?|$)/;
+
 /** Serves the web build, and its index.html for every client-side route. */
 export async function registerWebApp(
   server: FastifyInstance,
@@ -30,6 +32,8 @@ export async function registerWebApp(
   const hashedAssetDirectory = path.join(webDirectory, 'assets', path.sep);
   await server.register(fastifyStatic, {
     root: webDirectory,
+    // A wildcard route would also match unknown paths under /api.
+    wildcard: false,
     preCompressed: true,
     setHeaders: (reply, filePath) => {
       const isHashed = filePath.startsWith(hashedAssetDirectory);
@@ -38,7 +42,7 @@ export async function registerWebApp(
   });
 
   server.setNotFoundHandler(({ method, url }, reply) => {
-    const isFileRequest = path.posix.extname(url.replace(/\?.*/, '')) !== '';
+    const isFileRequest = FILE_EXTENSION_PATTERN.test(url);
     if (isFileRequest || (method !== 'GET' && method !== 'HEAD')) {
       throw new ApiError('NOT_FOUND', `no file or page matches this ${method} request`);
     }

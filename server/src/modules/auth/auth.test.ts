@@ -2,7 +2,8 @@ import { DAY_MS, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { createEmailAddress, signUpCompany, TEST_PASSWORD } from '../../../test/accounts';
-import { createApiClient, getOutcome } from '../../../test/apiClient';
+import { createApiClient } from '../../../test/apiClient';
+import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
 import { companies, refreshTokens, users } from '../../database/schema/accounts';
 import { tags } from '../../database/schema/tags';
@@ -55,18 +56,22 @@ describe('POST /auth/signup', () => {
     const email = createEmailAddress();
     const outcomes = await Promise.all(
       [email, ` ${email.toUpperCase()} `, email].map((typedEmail) =>
-        getOutcome(
-          server.post('/auth/signup', {
+        server
+          .post('/auth/signup', {
             email: typedEmail,
             password: TEST_PASSWORD,
             name: 'Test Manager',
             companyName: email,
-          }),
-        ),
+          })
+          .then(getOutcome),
       ),
     );
 
-    expect(outcomes.sort()).toEqual([201, 'EMAIL_ALREADY_REGISTERED', 'EMAIL_ALREADY_REGISTERED']);
+    expect(outcomes.sort()).toEqual([
+      '201',
+      '409 EMAIL_ALREADY_REGISTERED',
+      '409 EMAIL_ALREADY_REGISTERED',
+    ]);
     expect(await server.database.$count(companies, eq(companies.name, email))).toBe(1);
   });
 
@@ -118,34 +123,34 @@ describe('POST /auth/login', () => {
       signUpCompany(server),
     ]);
     const outcomes = await Promise.all(
-      Array.from({ length: 12 }, () => getOutcome(signIn(user.email, 'wrong-password'))),
+      Array.from({ length: 12 }, () => signIn(user.email, 'wrong-password').then(getOutcome)),
     );
 
     const limitedResponse = await signIn(user.email.toUpperCase());
-    expect(outcomes.filter((outcome) => outcome === 'CREDENTIALS_INVALID')).toHaveLength(10);
+    expect(outcomes.filter((outcome) => outcome === '401 CREDENTIALS_INVALID')).toHaveLength(10);
     expect(limitedResponse.body.error.code).toBe('RATE_LIMITED');
     expect(Number(limitedResponse.headers.get('retry-after'))).toBeGreaterThan(0);
-    expect(await getOutcome(signIn(otherAccount.user.email))).toBe(200);
+    expect(getOutcome(await signIn(otherAccount.user.email))).toBe('200');
     expect(
-      await getOutcome(signIn(user.email, TEST_PASSWORD, { 'x-forwarded-for': '192.0.2.7' })),
-    ).toBe(200);
+      getOutcome(await signIn(user.email, TEST_PASSWORD, { 'x-forwarded-for': '192.0.2.7' })),
+    ).toBe('200');
   });
 
   it('does not count successful attempts', async () => {
     const { user } = await signUpCompany(server);
 
     for (let attemptIndex = 0; attemptIndex < 11; attemptIndex++) {
-      expect(await getOutcome(signIn(user.email))).toBe(200);
+      expect(getOutcome(await signIn(user.email))).toBe('200');
     }
   });
 
   it('limits one network address to 300 requests', async () => {
-    const sendAttempt = () => getOutcome(signIn('', '', { 'x-forwarded-for': '192.0.2.8' }));
+    const sendAttempt = () => signIn('', '', { 'x-forwarded-for': '192.0.2.8' }).then(getOutcome);
 
     for (let attemptIndex = 0; attemptIndex < 300; attemptIndex++) {
-      expect(await sendAttempt()).toBe('VALIDATION_FAILED');
+      expect(await sendAttempt()).toBe('400 VALIDATION_FAILED');
     }
-    expect(await sendAttempt()).toBe('RATE_LIMITED');
+    expect(await sendAttempt()).toBe('429 RATE_LIMITED');
   });
 });
 
@@ -153,15 +158,15 @@ describe('access token', () => {
   it('expires after 15 minutes of system time, also once verified', async () => {
     const manager = await signUpCompany(server);
     server.clock.advanceBy(DAY_MS);
-    expect(await getOutcome(manager.get('/me'))).toBe(200);
+    expect(getOutcome(await manager.get('/me'))).toBe('200');
     const { iat, exp } = decodeClaims(manager.accessToken);
     const systemTime = vi.spyOn(Date, 'now');
 
     expect((exp - iat) * 1000).toBe(15 * MINUTE_MS);
     systemTime.mockReturnValue(exp * 1000 - 1000);
-    expect(await getOutcome(manager.get('/me'))).toBe(200);
+    expect(getOutcome(await manager.get('/me'))).toBe('200');
     systemTime.mockReturnValue(exp * 1000 + 1000);
-    expect(await getOutcome(manager.get('/me'))).toBe('ACCESS_TOKEN_INVALID');
+    expect(getOutcome(await manager.get('/me'))).toBe('401 ACCESS_TOKEN_INVALID');
   });
 
   it('is refused with another signature or with none', async () => {
@@ -176,8 +181,8 @@ describe('access token', () => {
       `${unsignedHeader}.${payload}.`,
       'text',
     ]) {
-      expect(await getOutcome(createApiClient(server.url, token).get('/me'))).toBe(
-        'ACCESS_TOKEN_INVALID',
+      expect(getOutcome(await createApiClient(server.url, token).get('/me'))).toBe(
+        '401 ACCESS_TOKEN_INVALID',
       );
     }
   });
@@ -194,10 +199,10 @@ describe('refresh token', () => {
     expect(decodeClaims(body.accessToken)).toMatchObject({ sub: manager.user.id, role: 'manager' });
 
     expect(
-      await getOutcome(server.post('/auth/logout', { refreshToken: manager.refreshToken })),
-    ).toBe(204);
-    expect(await getOutcome(refreshSession(manager))).toBe('REFRESH_TOKEN_INVALID');
-    expect(await getOutcome(refreshSession(otherSession))).toBe(200);
+      getOutcome(await server.post('/auth/logout', { refreshToken: manager.refreshToken })),
+    ).toBe('204');
+    expect(getOutcome(await refreshSession(manager))).toBe('401 REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await refreshSession(otherSession))).toBe('200');
   });
 
   it('expires 90 days after its last use', async () => {
@@ -215,7 +220,7 @@ describe('refresh token', () => {
     expect((Date.parse(expiresAt) - Date.now()) / DAY_MS).toBeCloseTo(90);
 
     await setExpiry(Date.now() - 1);
-    expect(await getOutcome(refreshSession(manager))).toBe('REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await refreshSession(manager))).toBe('401 REFRESH_TOKEN_INVALID');
   });
 
   it('travels only in an HttpOnly cookie with cookie transport', async () => {
@@ -235,10 +240,10 @@ describe('refresh token', () => {
 
     const sendWithCookie = (path) => server.post(path, undefined, { ...transport, cookie });
     expect((await sendWithCookie('/auth/refresh')).headers.get('set-cookie')).toContain(cookie);
-    expect(await getOutcome(server.post('/auth/refresh', {}, { cookie }))).toBe(
-      'REFRESH_TOKEN_INVALID',
+    expect(getOutcome(await server.post('/auth/refresh', {}, { cookie }))).toBe(
+      '401 REFRESH_TOKEN_INVALID',
     );
     expect((await sendWithCookie('/auth/logout')).headers.get('set-cookie')).toContain('Max-Age=0');
-    expect(await getOutcome(sendWithCookie('/auth/refresh'))).toBe('REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await sendWithCookie('/auth/refresh'))).toBe('401 REFRESH_TOKEN_INVALID');
   });
 });

@@ -1,8 +1,10 @@
 import { toTimestamp } from '@putlog/domain';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { matchTenantRow } from '../../database/queries';
 import { invites } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { requireFound } from '../../http/requireFound';
 import { matchOpenInvites } from './openInvites';
 
 /** A repeat succeeds. An accepted invite is refused, because its member keeps their access. */
@@ -19,9 +21,9 @@ export async function revokeInvite(
   const [invite] = await database
     .select({ acceptedAt: invites.acceptedAt })
     .from(invites)
-    .where(and(eq(invites.companyId, companyId), eq(invites.id, inviteId)));
-  if (!invite) throw new ApiError('NOT_FOUND', `invite ${inviteId} does not exist`);
-  if (invite.acceptedAt) {
-    throw new ApiError('LINK_USED', `invite ${inviteId} was accepted at ${invite.acceptedAt}`);
+    .where(matchTenantRow(invites, companyId, inviteId));
+  const { acceptedAt } = requireFound(invite, 'invite', inviteId);
+  if (acceptedAt) {
+    throw new ApiError('LINK_USED', `invite ${inviteId} was accepted at ${acceptedAt}`);
   }
 }

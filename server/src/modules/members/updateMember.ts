@@ -5,6 +5,7 @@ import { users } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { assertWriteAccess, type Actor } from '../../http/access';
 import { ApiError } from '../../http/ApiError';
+import { requireFound } from '../../http/requireFound';
 import { revokeUserSessions } from '../auth/sessions';
 import { lockCompany } from '../companies/lockCompany';
 import { MEMBER_COLUMNS } from '../users/columns';
@@ -22,12 +23,12 @@ export async function updateMember(
 
   return runInTransaction(database, async (transaction) => {
     await lockCompany(transaction, actor.companyId);
-    const [member] = await transaction
+    const [updatedRow] = await transaction
       .update(users)
       .set({ role: role ?? users.role, active: active ?? users.active })
       .where(and(isInCompany, eq(users.id, memberId)))
       .returning(MEMBER_COLUMNS);
-    if (!member) throw new ApiError('NOT_FOUND', `member ${memberId} does not exist`);
+    const member = requireFound(updatedRow, 'member', memberId);
 
     const activeManagerCount = await transaction.$count(
       users,
