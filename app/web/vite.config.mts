@@ -1,0 +1,46 @@
+import { mergeConfig, type UserConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { BRAND_COLORS } from '../../domain/src/brand';
+import { precompressAssets } from './precompressAssets.mjs';
+import { reactNativeWebConfig } from './reactNativeWebConfig.mjs';
+
+export default mergeConfig(reactNativeWebConfig, {
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1200,
+  },
+  plugins: [
+    VitePWA({
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'Putlog',
+        short_name: 'Putlog',
+        description: 'Scaffold tags and inspections',
+        lang: 'en-GB',
+        theme_color: BRAND_COLORS.navy,
+        background_color: BRAND_COLORS.navy,
+        icons: [
+          { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+          { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+          {
+            src: 'icon-maskable-512.png',
+            sizes: '512x512',
+            type: 'image/png',
+            purpose: 'maskable',
+          },
+        ],
+        shortcuts: [{ name: 'Scan a tag', url: '/scan' }],
+      },
+      workbox: {
+        globPatterns: ['**/*.{css,html,js,svg,ttf,wasm,woff2}'],
+        navigateFallbackDenylist: [/^\/api\//],
+        importScripts: ['notificationClick.js'],
+        clientsClaim: true,
+        skipWaiting: true,
+      },
+    }),
+    precompressAssets(),
+  ],
+} satisfies UserConfig);
