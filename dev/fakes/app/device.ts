@@ -1,3 +1,4 @@
+import { createEmitter } from '../../../app/src/platform/createEmitter';
 import type {
   Connectivity,
   DeviceClock,
@@ -6,7 +7,6 @@ import type {
   LocationProvider,
   LocationResult,
 } from '../../../app/src/platform/device';
-import { createEmitter } from './createEmitter';
 
 export interface FakeConnectivity extends Connectivity {
   isConnected: () => boolean;

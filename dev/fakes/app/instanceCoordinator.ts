@@ -1,5 +1,5 @@
+import { createEmitter } from '../../../app/src/platform/createEmitter';
 import type { InstanceCoordinator } from '../../../app/src/platform/device';
-import { createEmitter } from './createEmitter';
 
 export interface FakeInstanceCoordinator extends InstanceCoordinator {
   closeGuardCount: number;

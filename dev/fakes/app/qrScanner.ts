@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from 'react';
 import type { CameraFailure, QrScannerProps } from '../../../app/src/platform/camera';
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../../app/src/platform/createEmitter';
 
 export interface FakeQrScanner {
   Component: ComponentType<QrScannerProps>;

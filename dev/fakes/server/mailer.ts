@@ -1,4 +1,4 @@
-import type { EmailMessage, Mailer } from '../../../server/src/adapters/mailer';
+import type { EmailMessage, Mailer } from '@putlog/server/adapters/mailer';
 
 export interface FakeMailer extends Mailer {
   /** Oldest first. */

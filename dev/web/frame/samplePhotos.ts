@@ -1,0 +1,19 @@
+import { drawScaffoldPicture } from '../../demo/drawScaffoldPicture';
+
+let photoCount = 0;
+
+export function getPictureUri(variantIndex: number): string {
+  return `data:image/svg+xml,${encodeURIComponent(drawScaffoldPicture(variantIndex))}`;
+}
+
+/** Returns the next demo picture as a JPEG data URI. */
+export async function createSamplePhotoUri(): Promise<string> {
+  const image = new Image();
+  image.src = getPictureUri(photoCount++);
+  await image.decode();
+  const canvas = document.createElement('canvas');
+  canvas.width = image.width;
+  canvas.height = image.height;
+  canvas.getContext('2d')?.drawImage(image, 0, 0);
+  return canvas.toDataURL('image/jpeg');
+}
