@@ -1,6 +1,6 @@
 import { mergeConfig, type UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { BRAND_COLORS } from '../../domain/src/brand';
+import { BRAND_COLORS } from '../../domain/src/brand.js';
 import { precompressAssets } from './precompressAssets.mjs';
 import { reactNativeWebConfig } from './reactNativeWebConfig.mjs';
 
