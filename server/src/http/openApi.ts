@@ -2,14 +2,13 @@ import fastifySwagger from '@fastify/swagger';
 import { errorResponseSchema } from '@putlog/domain';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
 
 /** Serves a document generated from the zod schemas of the routes that are added afterwards. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {
   await server.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Putlog API', version },
+      info: { title: 'Putlog API', version: '1' },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (document) => {
