@@ -1,0 +1,46 @@
+import {
+  compareCodeUnits,
+  parseTagCode,
+  type Tag,
+  TAG_CODE_LENGTH,
+  TAG_STATES,
+  type TagState,
+} from '@putlog/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { type RootState, selectMatchingScaffoldItems, selectTags } from '../../store';
+
+export type TagFilter = TagState | 'all';
+
+/** Applies the rules of `parseTagCode` to part of a code. */
+function normalizeTagCode(query: string): string {
+  const fragment = query.replace(/[\s-]/g, '');
+  return parseTagCode(fragment.padEnd(TAG_CODE_LENGTH, '0'))?.slice(0, fragment.length) ?? query;
+}
+
+const selectSortedTags = createSelector([selectTags], (tags) =>
+  [...tags].sort(
+    (left, right) =>
+      TAG_STATES.indexOf(left.state) - TAG_STATES.indexOf(right.state) ||
+      compareCodeUnits(left.code, right.code),
+  ),
+);
+
+/** Returns the tags whose code or scaffold matches `query`, for each filter. */
+export const selectMatchingTags = createSelector(
+  [selectSortedTags, selectMatchingScaffoldItems, (_state: RootState, query: string) => query],
+  (tags, scaffoldItems, query) => {
+    const codeFragment = normalizeTagCode(query);
+    const scaffoldIds = new Set<string | null>(scaffoldItems.map(({ scaffold }) => scaffold.id));
+    const all = tags.filter(
+      ({ code, scaffoldId }) => code.includes(codeFragment) || scaffoldIds.has(scaffoldId),
+    );
+    const tagsByFilter: Record<TagFilter, Tag[]> = { all, unassigned: [], linked: [], retired: [] };
+    for (const tag of all) tagsByFilter[tag.state].push(tag);
+    return tagsByFilter;
+  },
+);
+
+export const selectUnassignedTagCount = createSelector(
+  [selectTags],
+  (tags) => tags.filter(({ state }) => state === 'unassigned').length,
+);
