@@ -30,6 +30,8 @@ export type ScaffoldNotification = z.infer<typeof notificationSchema>;
 
 export const notificationPageSchema = createPageSchema(notificationSchema).extend({
   unreadCount: z.int(),
+  /** False when the server has no SMTP settings. */
+  isEmailEnabled: z.boolean(),
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
 

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
 import { runOnce } from 'graphile-worker';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { startSmtpServer } from '../../../test/smtpServer';
 import { setUpTestServer } from '../../../test/testServer';
 import { createSmtpMailer } from '../../adapters/smtpMailer';
 import { runInTransaction } from '../../database/connection';
@@ -14,37 +12,13 @@ import { enqueueEmail } from './enqueueEmail';
 const CONTENT = { subject: 'Subject', heading: 'Heading', paragraphs: ['Paragraph'] };
 
 const server = setUpTestServer({ logger: createLogger('silent') });
-let receivedEmails;
-let isRefusing;
+let smtpServer;
 let mailer;
 
-const smtpServer = new SMTPServer({
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  allowInsecureAuth: true,
-  onAuth: ({ username, password }, _session, callback) =>
-    callback(null, { user: password === 'p@ss:word' ? username : undefined }),
-  onRcptTo: (_address, _session, callback) =>
-    callback(
-      isRefusing ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : null,
-    ),
-  onData: async (stream, _session, callback) => {
-    receivedEmails.push(await simpleParser(stream));
-    callback();
-  },
-});
-
-beforeAll(async () => {
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  mailer = createSmtpMailer({
-    url: `smtp://putlog:p%40ss%3Aword@127.0.0.1:${smtpServer.server.address().port}`,
-    from: 'Putlog <alerts@example.com>',
-  });
-});
-afterAll(() => new Promise((resolve) => smtpServer.close(resolve)));
-beforeEach(() => {
-  receivedEmails = [];
-  isRefusing = false;
+beforeEach(async () => {
+  smtpServer = await startSmtpServer();
+  mailer = createSmtpMailer({ url: smtpServer.url, from: 'Putlog <alerts@example.com>' });
+  return smtpServer.close;
 });
 
 function enqueueTestEmail(content = CONTENT) {
@@ -78,7 +52,7 @@ test("sends HTML and plain text over SMTP, with users' text left as text", async
   });
   await runQueuedJobs();
 
-  const [{ from, to, subject, headers, text, html }] = receivedEmails;
+  const [{ from, to, subject, headers, text, html }] = smtpServer.messages;
   expect(from.value).toEqual([{ name: 'Putlog', address: 'alerts@example.com' }]);
   expect(to.text).toBe('manager@example.com');
   expect(subject).toContain('Gerüst 🚧');
@@ -91,20 +65,20 @@ test("sends HTML and plain text over SMTP, with users' text left as text", async
 });
 
 test('retries a refused email and delivers it once', async () => {
-  isRefusing = true;
+  smtpServer.isRefusing = true;
   await enqueueTestEmail();
   await runQueuedJobs();
-  expect(receivedEmails).toEqual([]);
+  expect(smtpServer.messages).toEqual([]);
   const [job] = await listJobs();
   expect(job.last_error).toContain('451');
 
-  isRefusing = false;
+  smtpServer.isRefusing = false;
   await server.database.$client.query(
     'select graphile_worker.reschedule_jobs($1, run_at := now())',
     [[job.id]],
   );
   await runQueuedJobs();
-  expect(receivedEmails).toHaveLength(1);
+  expect(smtpServer.messages).toHaveLength(1);
   expect(await listJobs()).toEqual([]);
 });
 
@@ -131,7 +105,7 @@ test('a started worker sends queued emails and runs the hourly job that it misse
   await enqueueTestEmail();
   const worker = await startWorker({ ...server, mailer });
   try {
-    await expect.poll(() => receivedEmails.length, { timeout: 15_000 }).toBe(1);
+    await expect.poll(() => smtpServer.messages.length, { timeout: 15_000 }).toBe(1);
     await expect
       .poll(() => getLastHourlyJobRun(server.database), { timeout: 15_000 })
       .not.toBeNull();

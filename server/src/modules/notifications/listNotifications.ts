@@ -8,7 +8,7 @@ import type { Actor } from '../../http/access';
 
 /** Returns the user's notifications, newest first. */
 export async function listNotifications(
-  { database }: Pick<ServerDependencies, 'database'>,
+  { database, mailer }: Pick<ServerDependencies, 'database' | 'mailer'>,
   { userId, companyId }: Actor,
   { cursor, limit }: PageQuery,
 ): Promise<NotificationPage> {
@@ -43,5 +43,5 @@ export async function listNotifications(
   ]);
   const items = rows.slice(0, limit);
   const nextCursor = rows.length > limit ? (items.at(-1)?.id ?? null) : null;
-  return { items, nextCursor, unreadCount };
+  return { items, nextCursor, unreadCount, isEmailEnabled: mailer !== null };
 }

@@ -1,0 +1,38 @@
+import {
+  type MarkNotificationsReadRequest,
+  type NotificationPage,
+  notificationPageSchema,
+} from '@putlog/domain';
+import { baseApi } from './baseApi';
+import { noContentSchema } from './transport';
+
+export const notificationsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Notifications'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getNotifications: build.infiniteQuery<NotificationPage, undefined, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: ({ nextCursor }) => nextCursor,
+        },
+        query: ({ pageParam }) => ({
+          url: '/notifications',
+          params: { cursor: pageParam ?? undefined },
+          schema: notificationPageSchema,
+        }),
+        providesTags: ['Notifications'],
+      }),
+      markNotificationsRead: build.mutation<unknown, MarkNotificationsReadRequest>({
+        query: (data) => ({
+          url: '/notifications/read',
+          method: 'POST',
+          data,
+          schema: noContentSchema,
+        }),
+        invalidatesTags: ['Notifications'],
+      }),
+    }),
+  });
+
+export const { useGetNotificationsInfiniteQuery, useMarkNotificationsReadMutation } =
+  notificationsApi;
