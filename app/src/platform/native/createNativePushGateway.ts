@@ -66,43 +66,59 @@ function toPermissionState({
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+function filterEvents(
+  eventType: EventType,
+  listener: (notification: DeviceNotification) => void,
+): (event: Event) => void {
+  return ({ type, detail }) => {
+    const { data: notification } = nativeNotificationSchema.safeParse(detail.notification);
+    if (type === eventType && notification) listener(notification);
+  };
+}
+
 /**
  * Call this while the entry file loads: it registers the handler of background events, which
  * Android delivers without mounting the app. `notifyKit` is the library's default export.
  */
 export function createNativePushGateway(notifyKit: ModuleWithStatics): PushGateway {
-  const messages = createEmitter<DeviceNotification>();
-  const presses = createEmitter<string>();
-  let pendingPath: string | null = null;
+  const backgroundPresses = createEmitter<Event>();
+  const pressedIds = new Set<string>();
+  let pendingPress: Event | null = null;
 
-  function handleEvent({ type, detail }: Event): void {
-    const { data: notification } = nativeNotificationSchema.safeParse(detail.notification);
-    if (!notification) return;
-    if (type === EventType.DELIVERED) messages.emit(notification);
-    if (type !== EventType.PRESS) return;
-    if (presses.getListenerCount() === 0) pendingPath = notification.path;
-    presses.emit(notification.path);
-  }
-
-  notifyKit.onForegroundEvent(handleEvent);
+  // Every other method resolves the native module, which may not exist yet at this point.
   notifyKit.onBackgroundEvent((event) => {
-    handleEvent(event);
+    if (event.type === EventType.PRESS) {
+      pendingPress = backgroundPresses.getListenerCount() === 0 ? event : null;
+      backgroundPresses.emit(event);
+    }
     return Promise.resolve();
   });
 
   return {
-    onMessage: messages.subscribe,
+    onMessage: (listener) =>
+      notifyKit.onForegroundEvent(filterEvents(EventType.DELIVERED, listener)),
 
     onPress(listener) {
-      if (pendingPath !== null) listener(pendingPath);
-      pendingPath = null;
-      // iOS reports the press that launched the app as an event; Android stores it in the intent.
+      const handlePress = filterEvents(EventType.PRESS, ({ id, path }) => {
+        pressedIds.add(id);
+        listener(path);
+      });
+      if (pendingPress) handlePress(pendingPress);
+      pendingPress = null;
+      // iOS reports the press that launched the app as an event. Android keeps it in the
+      // activity's intent and returns it on every call.
       if (Platform.OS === 'android') {
         void notifyKit.getInitialNotification().then((detail) => {
-          if (detail) handleEvent({ type: EventType.PRESS, detail });
+          if (detail?.notification.id && !pressedIds.has(detail.notification.id)) {
+            handlePress({ type: EventType.PRESS, detail });
+          }
         });
       }
-      return presses.subscribe(listener);
+      const subscriptions = [
+        notifyKit.onForegroundEvent(handlePress),
+        backgroundPresses.subscribe(handlePress),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 
     permissionState: async () => toPermissionState(await notifyKit.getNotificationSettings()),
