@@ -5,7 +5,7 @@ import { baseApi } from '../services/api/baseApi';
 import { createHttpClient } from '../services/api/httpClient';
 import { createTaskCoalescer } from '../services/sync/taskCoalescer';
 import type { AppDispatch, ThunkDependencies } from './AppThunk';
-import { updateClock } from './clock/clockThunks';
+import { tickClock } from './clock/clockThunks';
 import { setOnline } from './connection/connectionSlice';
 import { rootReducer, type RootState } from './rootReducer';
 import { endSession } from './session/endSession';
@@ -19,7 +19,7 @@ export function createAppStore(services: PlatformServices): AppStore {
     runCoalesced: createTaskCoalescer(),
     httpClient: createHttpClient(services, {
       onServerReached(serverTime, deviceTime) {
-        store.dispatch(updateClock(synchronizeClock(serverTime, deviceTime)));
+        store.dispatch(tickClock(synchronizeClock(serverTime, deviceTime)));
         store.dispatch(setOnline(true));
       },
       onServerUnreachable: () => store.dispatch(setOnline(false)),

@@ -64,7 +64,9 @@ export function createTransport(
   });
 
   return async (request) => {
-    const { url, method, data, params, headers, timeout = DEFAULT_TIMEOUT_MS } = request;
+    const { url, method, params, headers, timeout = DEFAULT_TIMEOUT_MS } = request;
+    // axios can label a POST without a body as a form, which the API refuses.
+    const data = request.data ?? (method === 'POST' ? {} : undefined);
     const deadline = deviceClock.getTime() + timeout;
     const response = await axiosInstance
       .request<string>({ url, method, data, params, headers, timeout })

@@ -5,25 +5,21 @@ import type { AppThunk, AsyncAppThunk } from '../AppThunk';
 import { ignoreFailure } from '../storageAccess';
 import { setClock } from './clockSlice';
 
-export function updateClock(clock: ClockState): AppThunk {
-  return (dispatch, getState, { keyValueStore, runCoalesced }) => {
-    dispatch(setClock(clock));
+/** Advances `clock`, by default the store's, to the current device time and persists it. */
+export function tickClock(clock?: ClockState): AppThunk {
+  return (dispatch, getState, { deviceClock, keyValueStore, runCoalesced }) => {
+    dispatch(setClock(advanceClock(clock ?? getState().clock, deviceClock.getTime())));
     runCoalesced(CLOCK_KEY, () =>
       clockFormat.writeRecord(keyValueStore, CLOCK_KEY, getState().clock),
     ).catch(ignoreFailure);
   };
 }
 
-export function tickClock(): AppThunk {
-  return (dispatch, getState, { deviceClock }) =>
-    dispatch(updateClock(advanceClock(getState().clock, deviceClock.getTime())));
-}
-
 /** An API response that has already arrived takes precedence over the stored clock. */
 export function restoreClock(): AsyncAppThunk {
   return async (dispatch, getState, { keyValueStore }) => {
     const storedClock = await clockFormat.readRecord(keyValueStore, CLOCK_KEY);
-    if (storedClock && getState().clock.lastServerTime === null) dispatch(setClock(storedClock));
-    dispatch(tickClock());
+    const { clock } = getState();
+    dispatch(tickClock(storedClock && clock.lastServerTime === null ? storedClock : clock));
   };
 }

@@ -1,6 +1,7 @@
 import {
   applyInspection,
   compareCodeUnits,
+  getNaturalSortKey,
   type Scaffold,
   summarizeInspection,
 } from '@putlog/domain';
@@ -68,10 +69,12 @@ export function selectScaffold(state: RootState, scaffoldId: string): Scaffold |
   );
 }
 
+const getReferenceSortKey = weakMapMemoize(({ ref }: Scaffold) => getNaturalSortKey(ref));
+
 function compareDueTimes(left: Scaffold, right: Scaffold): number {
   return (
     compareCodeUnits(left.nextDueAt ?? NO_DUE_TIME, right.nextDueAt ?? NO_DUE_TIME) ||
-    compareCodeUnits(left.createdAt, right.createdAt) ||
+    compareCodeUnits(getReferenceSortKey(left), getReferenceSortKey(right)) ||
     compareCodeUnits(left.id, right.id)
   );
 }

@@ -1,0 +1,152 @@
+import { createChecklist, HOUR_MS } from '@putlog/domain';
+import { createScaffold } from '@putlog/server/test/scaffolds';
+import { setSubscriptionState, setUpTestCompany } from '@putlog/server/test/testCompany';
+import { beforeEach, expect, it } from 'vitest';
+import {
+  captureDraftPhotos,
+  discardDraft,
+  openDraft,
+  removeDraftPhoto,
+  saveInspection,
+  selectDraft,
+  selectQueueItems,
+  selectResumableDrafts,
+  selectScaffoldItem,
+  updateDraft,
+} from '..';
+import { createDevice } from '../../../test/device';
+import { getInspections } from '../../../test/serverState';
+
+const { server, manager, inspector } = setUpTestCompany();
+let device, scaffold, photoFiles;
+
+beforeEach(async () => {
+  scaffold = await createScaffold(manager);
+  device = await createDevice(server, inspector);
+  device.setConnected(false);
+  photoFiles = device.services.photoFileStore.dataUrisByPhotoId;
+});
+
+function saveDraft(position = null) {
+  return device.dispatch(saveInspection(scaffold.id, position));
+}
+
+it('queues one item for five taps on Save, and only after the storage write', async () => {
+  await device.fillDraft(scaffold);
+  const writeStarted = new Promise((resolve) => {
+    device.beforeOperation = (name, key) =>
+      name === 'setItem' && key.startsWith('queue/') && new Promise(resolve);
+  });
+
+  const saves = Promise.all(Array.from({ length: 5 }, () => saveDraft()));
+  const finishWrite = await writeStarted;
+  expect(device.select(selectScaffoldItem, scaffold.id).isPendingSync).toBe(false);
+  device.beforeOperation = null;
+  finishWrite();
+
+  expect(new Set([...(await saves), await saveDraft()]).size).toBe(1);
+  expect(device.getStoredKeys('queue/')).toHaveLength(1);
+  expect(device.select(selectScaffoldItem, scaffold.id).isPendingSync).toBe(true);
+});
+
+it('refuses a new form without a result instead of repeating the previous save', async () => {
+  await device.inspectScaffold(scaffold);
+  await device.dispatch(openDraft(scaffold.id));
+
+  await expect(saveDraft()).rejects.toMatchObject({
+    code: 'VALIDATION_FAILED',
+    details: [{ path: 'result' }],
+  });
+  expect(device.select(selectResumableDrafts)).toEqual([]);
+});
+
+it('restores ticks, comments and photos after a kill while the camera is open', async () => {
+  await device.fillDraft(scaffold, { photoCount: 2 });
+  device.beforeOperation = (name) => name === 'capturePhotos' && device.kill();
+  device.dispatch(updateDraft(scaffold.id, { comments: 'Loose tie' }));
+  await device.dispatch(captureDraftPhotos(scaffold.id, 'camera'));
+
+  await device.restartApp();
+
+  expect(device.select(selectResumableDrafts)).toMatchObject([
+    {
+      values: { result: 'safe', checklist: createChecklist(true), comments: 'Loose tie' },
+      photos: [...photoFiles.keys()].map((id) => ({ id })),
+    },
+  ]);
+  expect(photoFiles.size).toBe(2);
+});
+
+it('keeps the form and queues nothing while storage is full', async () => {
+  device.services.keyValueStore.isFull = true;
+  await device.fillDraft(scaffold, { comments: 'Loose tie' });
+
+  await expect(saveDraft()).rejects.toMatchObject({ code: 'STORAGE_WRITE_FAILED' });
+  expect(device.select(selectQueueItems)).toEqual([]);
+
+  device.services.keyValueStore.isFull = false;
+  expect((await saveDraft()).request.comments).toBe('Loose tie');
+});
+
+it('adds no photo when the picker returns an empty file', async () => {
+  device.services.photoCapture.capturePhotos = async () => ['data:image/jpeg;base64,'];
+
+  await expect(device.fillDraft(scaffold, { photoCount: 1 })).rejects.toMatchObject({
+    code: 'FILE_EMPTY',
+  });
+  expect(device.select(selectDraft, scaffold.id)).toMatchObject({
+    values: { result: 'safe' },
+    photos: [],
+  });
+});
+
+it('holds 10 photos at most, and deletes the files of removed and discarded photos', async () => {
+  await device.fillDraft(scaffold, { photoCount: 7 });
+  await device.dispatch(captureDraftPhotos(scaffold.id, 'library'));
+  const { photos } = device.select(selectDraft, scaffold.id);
+  expect(photos).toHaveLength(10);
+
+  await device.dispatch(removeDraftPhoto(scaffold.id, photos[0].id));
+  expect(photoFiles.size).toBe(9);
+  await device.dispatch(discardDraft(scaffold.id));
+  expect(photoFiles.size).toBe(0);
+  expect(device.getStoredKeys('draft/')).toEqual([]);
+});
+
+it.each([
+  { ageMs: 0, expectedLat: 53.8 },
+  { ageMs: 2 * HOUR_MS, expectedLat: null },
+])('saves latitude $expectedLat for a position $ageMs ms old', async ({ ageMs, expectedLat }) => {
+  await device.fillDraft(scaffold);
+  const measuredAt = device.services.deviceClock.getTime() - ageMs;
+
+  const { request } = await saveDraft({ lat: 53.8, lng: -1.5, accuracyMetres: 8, measuredAt });
+
+  expect(request.lat).toBe(expectedLat);
+});
+
+it('keeps the draft when the company has no write access', async () => {
+  await setSubscriptionState(server, manager, 'expired');
+  await device.restoreConnection();
+  await device.fillDraft(scaffold, { photoCount: 1 });
+
+  await expect(saveDraft()).rejects.toMatchObject({ code: 'SUBSCRIPTION_REQUIRED' });
+  await device.restartApp();
+  expect(device.select(selectResumableDrafts)).toHaveLength(1);
+});
+
+it('saves a second inspection when another tab has already saved the shared draft', async () => {
+  await device.fillDraft(scaffold, { photoCount: 1 });
+  const tab = await device.openTab();
+  const { request } = await saveDraft();
+
+  await tab.dispatch(removeDraftPhoto(scaffold.id, request.photoIds[0]));
+  await tab.inspectScaffold(scaffold, { result: 'unsafe' });
+  await device.restoreConnection();
+
+  const inspections = await getInspections(manager, scaffold);
+  expect(inspections.map(({ result, photos }) => [result, photos.length]).sort()).toEqual([
+    ['safe', 1],
+    ['unsafe', 0],
+  ]);
+});
