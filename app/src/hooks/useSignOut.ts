@@ -1,0 +1,33 @@
+import { formatCount } from '@putlog/domain';
+import { useConfirm } from '../components/overlay/useConfirm';
+import { selectQueueCounts, signOut, useAppDispatch, useAppSelector } from '../store';
+import { useAsyncAction } from './useAsyncAction';
+
+/** Returns a function that asks first, and warns when inspections are still unsent. */
+export function useSignOut(): () => void {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const unsentCount = useAppSelector(selectQueueCounts).total;
+
+  const confirmSignOut = (): Promise<boolean> =>
+    unsentCount > 0
+      ? confirm({
+          title: `${formatCount(unsentCount, 'inspection')} not sent yet`,
+          message:
+            'Your work stays on this device, but the office will not get it until you sign in here again.',
+          icon: 'cloud-offline',
+          tone: 'danger',
+          confirmLabel: 'Sign out anyway',
+          cancelLabel: 'Stay signed in',
+        })
+      : confirm({
+          title: 'Sign out?',
+          message: 'You will need your password and a connection to sign in again.',
+          icon: 'log-out',
+          confirmLabel: 'Sign out',
+        });
+
+  return useAsyncAction(async () => {
+    if (await confirmSignOut()) await dispatch(signOut());
+  }).run;
+}

@@ -1,0 +1,57 @@
+import {
+  formatCount,
+  formatNumber,
+  formatRelativeDateTime,
+  joinPhrases,
+  NOTIFICATION_KINDS,
+  type NotificationPreferences,
+} from '@putlog/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  type RootState,
+  selectCompany,
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectQueueCounts,
+  selectTags,
+  selectTimeContext,
+  selectWriteAccess,
+} from '../../store';
+
+export const selectTagSummary = createSelector([selectTags], (tags) => {
+  const unassignedCount = tags.filter(({ state }) => state === 'unassigned').length;
+  return joinPhrases([`${formatNumber(unassignedCount)} spare`, 'print more']);
+});
+
+export function selectBillingSummary(state: RootState): string {
+  const { isAllowed, remainingDays } = selectWriteAccess(state);
+  if (!isAllowed) return 'Subscription needed';
+  if (remainingDays === null) return 'Subscription active';
+  const label = selectCompany(state)?.subState === 'trial' ? 'Free trial' : 'Payment overdue';
+  return `${label}, ${formatCount(remainingDays, 'day')} left`;
+}
+
+export function selectSyncSummary(state: RootState): string {
+  const { total, rejected, unreadable } = selectQueueCounts(state);
+  if (rejected + unreadable > 0)
+    return `${formatCount(rejected + unreadable, 'inspection')} could not be sent in full`;
+  if (total > 0)
+    return joinPhrases([!selectIsOnline(state) && 'Offline', `${total} waiting to sync`]);
+  const lastSyncedAt = selectLastSyncedAt(state);
+  return joinPhrases([
+    'Everything sent',
+    lastSyncedAt !== null && formatRelativeDateTime(lastSyncedAt, selectTimeContext(state)),
+  ]);
+}
+
+export function describeNotificationPreferences({
+  kinds,
+  channels,
+}: NotificationPreferences): string {
+  const enabledKindCount = NOTIFICATION_KINDS.filter((kind) => kinds[kind]).length;
+  const channelLabels = [channels.push && 'on device', channels.email && 'by email'].filter(
+    Boolean,
+  );
+  if (enabledKindCount === 0 || channelLabels.length === 0) return 'Off';
+  return `${enabledKindCount === NOTIFICATION_KINDS.length ? 'All' : 'Some'} alerts, ${channelLabels.join(' and ')}`;
+}
