@@ -27,20 +27,20 @@ export async function createServerEnvironment() {
 }
 
 /** Runs the production build until it listens. Rejects with its standard error if it exits first. */
-export async function startServerProcess(variables) {
+export async function startServerProcess(variables: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, ['main.js'], {
     cwd: SERVER_BUILD_DIRECTORY,
     env: { HOME: process.env.HOME, PGPASSWORD: process.env.PGPASSWORD, PORT: '0', ...variables },
   });
   const exitCode = once(child, 'close').then(([code]) => code);
   const standardError = text(child.stderr);
-  const logLines = [];
+  const logLines: string[] = [];
 
-  const url = await new Promise((resolve, reject) => {
+  const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
       const match = /Server listening at ([^"]+)/.exec(line);
-      if (match) resolve(match[1]);
+      if (match?.[1]) resolve(match[1]);
     });
     exitCode.then(async (code) => {
       reject(new Error(`server exited with code ${code}: ${await standardError}`));
@@ -49,9 +49,10 @@ export async function startServerProcess(variables) {
 
   return {
     url,
+    pid: child.pid,
     logLines,
     /** Resolves with the exit code. */
-    stop: (signal = 'SIGTERM') => {
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => {
       child.kill(signal);
       return exitCode;
     },
