@@ -31,5 +31,6 @@ export * from './schemas/user';
 export * from './wording/fileNames';
 export * from './wording/labels';
 export * from './wording/notification';
+export * from './wording/phrases';
 export * from './wording/quantity';
 export * from './wording/time';

@@ -4,15 +4,20 @@ const TAG_CODE_PATTERN = new RegExp(`^[${CROCKFORD_ALPHABET}]{${TAG_CODE_LENGTH}
 /** White space, zero-width characters, and the dashes that keyboards substitute for a hyphen. */
 const SEPARATOR_PATTERN = /[\s\u200B-\u2015\u2212-]/g;
 
-/** Returns the canonical code in scanned or typed `input`, or null when it holds none. */
-export function parseTagCode(input: string): string | null {
-  const code = input
+/** Returns the canonical form of a whole or partial code. */
+export function normalizeTagCode(input: string): string {
+  return input
     .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')
     .toUpperCase()
     .replace(/^TAG:/, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
+}
+
+/** Returns the canonical code in scanned or typed `input`, or null when it holds none. */
+export function parseTagCode(input: string): string | null {
+  const code = normalizeTagCode(input);
   return TAG_CODE_PATTERN.test(code) ? code : null;
 }
 
@@ -27,4 +32,9 @@ export function formatTagCode(code: string): string {
 
 export function getTagPayload(code: string): string {
   return `tag:${code}`;
+}
+
+/** Distinguishes a printed tag from another QR code whose text happens to parse as a code. */
+export function isTagPayload(payload: string): boolean {
+  return /^\s*tag:/i.test(payload) && parseTagCode(payload) !== null;
 }

@@ -25,18 +25,19 @@ export function compareCodeUnits(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
 
-/** Sorts a copy of `items` so that S-2 precedes S-10. Each key is computed once. */
+/** Returns a key whose code-unit order puts S-2 before S-10. */
+export function getNaturalSortKey(text: string): string {
+  return normalizeSearchText(text).replace(/\d+/g, (digits) =>
+    digits.padStart(NATURAL_SORT_DIGIT_COUNT, '0'),
+  );
+}
+
 export function sortNaturally<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): Item[] {
   return items
-    .map((item) => ({
-      item,
-      key: normalizeSearchText(getText(item)).replace(/\d+/g, (digits) =>
-        digits.padStart(NATURAL_SORT_DIGIT_COUNT, '0'),
-      ),
-    }))
+    .map((item) => ({ item, key: getNaturalSortKey(getText(item)) }))
     .sort((left, right) => compareCodeUnits(left.key, right.key))
     .map(({ item }) => item);
 }

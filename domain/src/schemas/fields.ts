@@ -5,11 +5,14 @@ import { isValidTimeZone } from '../rules/time';
 import { formatNumber } from '../wording/quantity';
 
 const MAX_EMAIL_LENGTH = 254;
+/** With the `u` flag, this matches only half of a pair, such as an emoji that was cut in two. */
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
 /** Trimmed NFC text. PostgreSQL cannot store NUL, so that is a field error. */
 export function createTextSchema(maxLength: number, typeMessage = 'Enter some text'): z.ZodString {
   return z
     .string(typeMessage)
+    .overwrite((text) => text.replace(LONE_SURROGATE_PATTERN, '\uFFFD'))
     .normalize()
     .trim()
     .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`)

@@ -1,0 +1,4 @@
+/** Joins the non-empty `phrases` with a middle dot, as captions and list rows show them. */
+export function joinPhrases(phrases: readonly (string | false | null | undefined)[]): string {
+  return phrases.filter(Boolean).join(' · ');
+}
