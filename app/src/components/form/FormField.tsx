@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+import type { SchemaForm } from './useSchemaForm';
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'you@company.com',
+} as const;
+
+interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+  form: SchemaForm<Input, Output>;
+  name: NoInfer<FieldPath<Input>>;
+}
+
+function useFieldProps<Input extends FieldValues, Output>({
+  form,
+  name,
+  ...props
+}: FormFieldProps<Input, Output>): [TextFieldProps, (value: string | number) => void] {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onBlur, onChange } = field;
+  const fieldProps: TextFieldProps = {
+    ref,
+    value: String((value as string | number | null | undefined) ?? ''),
+    error: fieldState.error?.message,
+    onBlur,
+    ...(!props.multiline && {
+      enterKeyHint: 'done',
+      submitBehavior: 'submit',
+      onSubmitEditing: form.submit,
+    }),
+    ...props,
+  };
+  return [fieldProps, onChange];
+}
+
+export function FormTextField<Input extends FieldValues, Output>(
+  props: FormFieldProps<Input, Output>,
+): ReactNode {
+  const [fieldProps, setValue] = useFieldProps(props);
+  return <TextField {...fieldProps} onChangeText={setValue} />;
+}
+
+function parseNumber(text: string): number {
+  return Number(text.normalize('NFKC').replace(/[,\s](?=\d{3}\b)/g, ''));
+}
+
+/** Shows the text as typed, and gives the form its number, or NaN for the schema to refuse. */
+export function FormNumberField<Input extends FieldValues, Output>(
+  props: FormFieldProps<Input, Output>,
+): ReactNode {
+  const [fieldProps, setValue] = useFieldProps(props);
+  const [typedText, setTypedText] = useState('');
+  return (
+    <TextField
+      inputMode="numeric"
+      {...fieldProps}
+      value={String(parseNumber(typedText)) === fieldProps.value ? typedText : fieldProps.value}
+      onChangeText={(text) => {
+        setTypedText(text);
+        setValue(parseNumber(text));
+      }}
+    />
+  );
+}

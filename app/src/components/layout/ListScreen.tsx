@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { SPACING } from '../../theme/tokens';
+import { Column } from '../ui/Flex';
+import { type TableColumn, TableFooter, TableHeader } from '../ui/Table';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { type RefreshOptions, useRefreshControl } from './useRefreshControl';
+import { useScreenLayout } from './useScreenLayout';
+
+/** Small batches keep a keystroke or a filter change within one frame budget. */
+export const VIRTUALIZATION_PROPS = {
+  initialNumToRender: 8,
+  maxToRenderPerBatch: 6,
+  windowSize: 3,
+  updateCellsBatchingPeriod: 16,
+};
+
+interface ListScreenProps<Item> extends ScreenFrameProps, RefreshOptions {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** On a wide screen, frames the items as a table; `renderItem` then returns a TableRow. */
+  columns?: readonly TableColumn[];
+  /** Shown when there are no items: a Skeleton, an EmptyState or an ErrorState. */
+  emptyContent: ReactElement | null;
+  /** Shown after the last item. */
+  endContent?: ReactNode;
+  onEndReached?: () => void;
+}
+
+function ItemSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+/** A screen with a virtualised list. Its children scroll above the first item. */
+export function ListScreen<Item>({
+  items,
+  getKey,
+  renderItem,
+  columns,
+  emptyContent,
+  endContent,
+  onEndReached,
+  onRefresh,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
+  const isWide = useIsWideLayout();
+  const isFullWidth = frameProps.isFullWidth ?? columns !== undefined;
+  const { contentStyle } = useScreenLayout({ isFullWidth });
+  const refreshControl = useRefreshControl({ onRefresh });
+  const tableColumns = isWide && items.length > 0 ? columns : undefined;
+  return (
+    <ScreenFrame {...frameProps} isFullWidth={isFullWidth}>
+      <FlatList
+        {...VIRTUALIZATION_PROPS}
+        data={items}
+        // Android's default detaches a focused field in the header when it scrolls out of view.
+        removeClippedSubviews={false}
+        keyExtractor={getKey}
+        renderItem={({ item }) => renderItem(item)}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={tableColumns ? null : ItemSeparator}
+        ListEmptyComponent={<View>{emptyContent}</View>}
+        ListHeaderComponent={
+          <Column gap={isWide ? 'lg' : 'sm'} style={!tableColumns && styles.header}>
+            {children}
+            {tableColumns && <TableHeader columns={tableColumns} />}
+          </Column>
+        }
+        ListFooterComponent={
+          <>
+            {tableColumns && <TableFooter />}
+            {Boolean(endContent) && (
+              <Column gap="md" style={styles.end}>
+                {endContent}
+              </Column>
+            )}
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.sm },
+  separator: { height: 10 },
+  end: { marginTop: SPACING.md },
+});
