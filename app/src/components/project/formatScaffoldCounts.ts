@@ -1,0 +1,14 @@
+import { formatCount, formatNumber, joinPhrases } from '@putlog/domain';
+import type { ScaffoldCounts } from '../../store';
+
+const ATTENTION_CATEGORIES = ['unsafe', 'overdue', 'incomplete', 'expiring'] as const;
+
+/** Returns, for example, "18 scaffolds · 1 overdue · 1 expiring". */
+export function formatScaffoldCounts({ total, byCategory }: ScaffoldCounts): string {
+  return joinPhrases([
+    total === 0 ? 'No scaffolds in service' : formatCount(total, 'scaffold'),
+    ...ATTENTION_CATEGORIES.map(
+      (category) => byCategory[category] > 0 && `${formatNumber(byCategory[category])} ${category}`,
+    ),
+  ]);
+}

@@ -1,0 +1,14 @@
+import { formatDateTime, formatDuration, type TimeContext } from '@putlog/domain';
+import type { ScaffoldItem } from '../../store';
+
+/** Returns the due line of a list row, such as "Due in 10 h" or "Overdue by 1 day 3 h". */
+export function getDueText({ scaffold, assessment }: ScaffoldItem, context: TimeContext): string {
+  if (scaffold.dismantledAt !== null)
+    return `Dismantled ${formatDateTime(scaffold.dismantledAt, context)}`;
+  if (scaffold.nextDueAt === null) return 'Not inspected yet';
+  const remainingMs = Date.parse(scaffold.nextDueAt) - context.now;
+  if (assessment.status === 'expired') return `Overdue by ${formatDuration(-remainingMs)}`;
+  return assessment.isExpiring
+    ? `Due in ${formatDuration(remainingMs)}`
+    : `Due ${formatDateTime(scaffold.nextDueAt, context)}`;
+}

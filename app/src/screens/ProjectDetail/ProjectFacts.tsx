@@ -1,0 +1,47 @@
+import { formatCoordinates, type Project } from '@putlog/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatInterval } from '../../components/project/formatInterval';
+import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Flex';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { SPACING } from '../../theme/tokens';
+
+export function ProjectFacts({ project }: { project: Project }): ReactNode {
+  const isWide = useIsWideLayout();
+  const allFacts: { icon: IconName; text: string | null }[] = [
+    { icon: 'briefcase-outline', text: project.client },
+    { icon: 'location-outline', text: project.address },
+    { icon: 'navigate-outline', text: formatCoordinates(project) },
+    {
+      icon: 'repeat',
+      text: isWide ? `Inspect every ${formatInterval(project.intervalDays)}` : null,
+    },
+  ];
+  const facts = allFacts.filter(({ text }) => text);
+  return (
+    facts.length > 0 && (
+      <Card style={styles.card}>
+        {facts.map(({ icon, text }) => (
+          <Row key={icon} gap="sm" style={styles.fact}>
+            <Icon name={icon} size={18} />
+            <Text variant="detail">{text}</Text>
+          </Row>
+        ))}
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs,
+    columnGap: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+  fact: { maxWidth: '100%' },
+});

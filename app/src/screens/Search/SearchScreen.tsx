@@ -1,0 +1,78 @@
+import { formatTagCode, joinPhrases, parseTagCode } from '@putlog/domain';
+import { type ReactNode, useState } from 'react';
+import { SearchField } from '../../components/form/SearchField';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
+import { SyncBanner } from '../../components/status/SyncBanner';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import {
+  selectMatchingProjects,
+  selectMatchingScaffoldItems,
+  selectTag,
+  useAppSelector,
+} from '../../store';
+
+const MAX_PROJECT_RESULT_COUNT = 3;
+
+export default function SearchScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const hasQuery = query.trim() !== '';
+  const items = useFocusedSelector((state) => selectMatchingScaffoldItems(state, query));
+  const matchingProjects = useAppSelector((state) => selectMatchingProjects(state, query));
+  const projects = matchingProjects.slice(0, hasQuery ? MAX_PROJECT_RESULT_COUNT : 0);
+  const tag = useAppSelector((state) => selectTag(state, parseTagCode(query) ?? ''));
+  const unlinkedTag = tag?.state === 'linked' ? undefined : tag;
+  const hasOtherResults = projects.length > 0 || unlinkedTag !== undefined;
+
+  return (
+    <ListScreen
+      title="Find scaffold"
+      items={items}
+      columns={SCAFFOLD_COLUMNS}
+      getKey={({ scaffold }) => scaffold.id}
+      renderItem={(item) => <ScaffoldRow item={item} />}
+      emptyContent={
+        hasOtherResults ? null : (
+          <EmptyState
+            icon="search"
+            title={hasQuery ? 'Nothing matches' : 'No scaffolds in service'}
+            message="Search by reference, location, project or tag code. Dismantled scaffolds are listed in their project."
+            action={{ label: 'Browse projects', variant: 'outlined', to: { screen: 'Projects' } }}
+          />
+        )
+      }
+    >
+      <SearchField
+        label="Find a scaffold, project or tag"
+        autoFocus
+        value={query}
+        onChangeText={setQuery}
+      />
+      <SyncBanner />
+      {hasOtherResults && (
+        <RowGroup>
+          {unlinkedTag && (
+            <ListRow
+              icon="pricetag"
+              title={`Tag ${formatTagCode(unlinkedTag.code)}`}
+              subtitle={unlinkedTag.state === 'retired' ? 'Retired' : 'Spare'}
+              to={{ screen: 'ScannedTag', params: { tagCode: unlinkedTag.code } }}
+            />
+          )}
+          {projects.map(({ id, name, address, archived }) => (
+            <ListRow
+              key={id}
+              icon="business"
+              title={name}
+              subtitle={joinPhrases([archived ? 'Archived project' : 'Project', address])}
+              to={{ screen: 'ProjectDetail', params: { projectId: id } }}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </ListScreen>
+  );
+}
