@@ -1,0 +1,22 @@
+import { type ReactNode, useState } from 'react';
+import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
+import type { ScreenProps } from '../../navigation/routes';
+import type { QueueItem } from '../../store';
+import { InspectionForm } from './InspectionForm';
+import { SavedConfirmation } from './SavedConfirmation';
+
+export default function NewInspectionScreen({ route }: ScreenProps<'NewInspection'>): ReactNode {
+  const { scaffoldId } = route.params;
+  const [savedItem, setSavedItem] = useState<QueueItem>();
+  return (
+    <ScaffoldLoader key={scaffoldId} scaffoldId={scaffoldId}>
+      {(item) =>
+        savedItem?.request.scaffoldId === scaffoldId ? (
+          <SavedConfirmation item={item} savedItem={savedItem} />
+        ) : (
+          <InspectionForm item={item} onSaved={setSavedItem} />
+        )
+      }
+    </ScaffoldLoader>
+  );
+}

@@ -1,0 +1,120 @@
+import { getUntickedItems, inspectionFormSchema } from '@putlog/domain';
+import { useEffect, useRef, useState } from 'react';
+import type { FormStatus } from '../../components/form/useSchemaForm';
+import { formatChecklistItems } from '../../components/inspection/checklistText';
+import { useConfirm } from '../../components/overlay/useConfirm';
+import { usePlatformServices } from '../../hooks/usePlatformServices';
+import type { PhotoSource } from '../../platform/camera';
+import type { Position } from '../../platform/device';
+import {
+  captureDraftPhotos,
+  type Draft,
+  type DraftValues,
+  getErrorMessage,
+  markJobTitleAsked,
+  openDraft,
+  type QueueItem,
+  saveInspection,
+  selectDraft,
+  updateDraft,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+
+interface InspectionFormOptions {
+  scaffoldId: string;
+  position: Position | null;
+  onResultMissing: () => void;
+  onSaved: (queueItem: QueueItem) => void;
+}
+
+export interface InspectionFormState extends FormStatus {
+  draft: Draft;
+  isCapturing: boolean;
+  updateValues: (values: Partial<DraftValues>) => void;
+  getFieldError: (name: keyof DraftValues) => string | undefined;
+  capturePhotos: (source: PhotoSource) => void;
+}
+
+/** The form's values live in the persisted draft, so that they survive a kill. */
+export function useInspectionForm({
+  scaffoldId,
+  position,
+  onResultMissing,
+  onSaved,
+}: InspectionFormOptions): InspectionFormState {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { haptics } = usePlatformServices();
+  const draft = useAppSelector((state) => selectDraft(state, scaffoldId));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const pendingCapture = useRef<Promise<void>>(null);
+
+  useEffect(() => {
+    dispatch(openDraft(scaffoldId));
+  }, [dispatch, scaffoldId]);
+
+  const issues = inspectionFormSchema.safeParse(draft.values).error?.issues ?? [];
+  const shownIssues = hasSubmitted ? issues : [];
+
+  function showFailure(error: unknown): void {
+    haptics.signalError();
+    setFailureMessage(getErrorMessage(error));
+  }
+
+  async function confirmUntickedItems(): Promise<boolean> {
+    const untickedItems = getUntickedItems(draft.values.checklist);
+    if (draft.values.result !== 'safe' || untickedItems.length === 0) return true;
+    return confirm({
+      title: 'Save as Safe with items not ticked?',
+      message: `Not ticked: ${formatChecklistItems(untickedItems)}.`,
+      confirmLabel: 'Save as Safe',
+      cancelLabel: 'Go back',
+    });
+  }
+
+  async function saveDraft(): Promise<void> {
+    if (!(await confirmUntickedItems())) return;
+    setIsSubmitting(true);
+    // A photo that is still being resized belongs to this inspection.
+    await pendingCapture.current;
+    const queueItem = await dispatch(saveInspection(scaffoldId, position));
+    dispatch(markJobTitleAsked());
+    haptics.signalSuccess();
+    onSaved(queueItem);
+  }
+
+  return {
+    draft,
+    isSubmitting,
+    isCapturing,
+    errorMessage:
+      failureMessage ??
+      (shownIssues.some(({ path }) => path[0] !== 'result')
+        ? 'Check the notes marked above.'
+        : undefined),
+    updateValues: (values) => dispatch(updateDraft(scaffoldId, values)),
+    getFieldError: (name) => shownIssues.find(({ path }) => path[0] === name)?.message,
+    capturePhotos: (source) => {
+      setFailureMessage(undefined);
+      setIsCapturing(true);
+      pendingCapture.current = dispatch(captureDraftPhotos(scaffoldId, source));
+      void pendingCapture.current.catch(showFailure).finally(() => {
+        pendingCapture.current = null;
+        setIsCapturing(false);
+      });
+    },
+    submit: () => {
+      setHasSubmitted(true);
+      setFailureMessage(undefined);
+      if (draft.values.result === null) onResultMissing();
+      if (issues.length > 0) return;
+      void saveDraft()
+        .catch(showFailure)
+        .finally(() => setIsSubmitting(false));
+    },
+  };
+}
