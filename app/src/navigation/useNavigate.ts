@@ -1,0 +1,73 @@
+import {
+  CommonActions,
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { Destination } from './routes';
+
+/** Returns the root stack route that shows `destination`, through its nested navigators. */
+function getRootRoute({ screen, params }: Destination): { name: string; params?: object } {
+  switch (screen) {
+    case 'Dashboard':
+    case 'Alerts':
+    case 'Settings':
+      return { name: 'Tabs', params: { screen } };
+    case 'Projects':
+    case 'ProjectDetail':
+      return {
+        name: 'Tabs',
+        params: {
+          screen: 'ProjectsTab',
+          params: { screen, params, pop: true, initial: screen === 'Projects' },
+        },
+      };
+    default:
+      return { name: screen, params };
+  }
+}
+
+/** With `shouldPop`, an instance already in the stack is reused. The tabs are reused by default. */
+export function createNavigateAction(
+  destination: Destination,
+  shouldPop?: boolean,
+): NavigationAction {
+  const { name, params } = getRootRoute(destination);
+  return CommonActions.navigate(name, params, {
+    pop: shouldPop ?? (name === 'Tabs' || name === 'SignIn'),
+  });
+}
+
+interface Navigator {
+  navigate: (destination: Destination) => void;
+  /** Shows `destination` in place of the current screen. */
+  replace: (destination: Destination) => void;
+  /** Returns to `destination` if it is in the stack, and otherwise replaces the current screen. */
+  popTo: (destination: Destination) => void;
+  /** Opens `fallback` when the current screen was the first to open, as after a reload. */
+  goBack: (fallback?: Destination) => void;
+}
+
+export function useNavigate(): Navigator {
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const popTo = (destination: Destination): void => {
+      const { name, params } = getRootRoute(destination);
+      navigation.dispatch(StackActions.popTo(name, params));
+    };
+    return {
+      popTo,
+      navigate: (destination) => navigation.dispatch(createNavigateAction(destination)),
+      replace: (destination) => {
+        const { name, params } = getRootRoute(destination);
+        if (name === 'Tabs') popTo(destination);
+        else navigation.dispatch(StackActions.replace(name, params));
+      },
+      goBack: (fallback = { screen: 'Dashboard' }) => {
+        if (navigation.canGoBack()) navigation.goBack();
+        else popTo(fallback);
+      },
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,32 @@
+import { formatCount } from '@putlog/domain';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/ui/Banner';
+import { selectSession, useAppSelector } from '../../store';
+
+const TITLES_BY_REASON = {
+  requested: 'You have signed out',
+  expired: 'You have been signed out',
+  deactivated: 'Your account has been deactivated',
+};
+
+/** Explains a sign-out that the user did not ask for, or that left inspections unsent. */
+export function SignedOutNotice(): ReactNode {
+  const session = useAppSelector(selectSession);
+  if (session.status !== 'signedOut' || session.reason === null) return null;
+  const { reason, unsentCount } = session;
+  if (reason === 'requested' && unsentCount === 0) return null;
+  const remedy =
+    reason === 'deactivated'
+      ? 'Ask a manager to reactivate it, then sign in here'
+      : 'Sign in again';
+  return (
+    <Banner
+      title={TITLES_BY_REASON[reason]}
+      message={
+        unsentCount > 0
+          ? `This device holds ${formatCount(unsentCount, 'unsent inspection')}. ${remedy} to send ${unsentCount === 1 ? 'it' : 'them'}.`
+          : `${remedy}.`
+      }
+    />
+  );
+}
