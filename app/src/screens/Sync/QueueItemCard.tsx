@@ -1,0 +1,77 @@
+import { formatRelativeDateTime, joinPhrases } from '@putlog/domain';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
+import { PhotoGrid } from '../../components/photo/PhotoGrid';
+import { useLocalPhotos } from '../../components/photo/useLocalPhotos';
+import { StatusBadge } from '../../components/status/StatusBadges';
+import { Banner } from '../../components/ui/Banner';
+import { Card } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Flex';
+import { Icon } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import {
+  getRejectionCode,
+  isUnsentUnsafeResult,
+  type QueueItem,
+  selectActiveInspectionId,
+  selectTimeContext,
+  useAppSelector,
+} from '../../store';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { describeQueueItem } from './describeQueueItem';
+import { RejectedItemActions } from './RejectedItemActions';
+
+export const QueueItemCard = memo(function QueueItemCard({ item }: { item: QueueItem }): ReactNode {
+  const { id: inspectionId, scaffoldId, inspectedAt, result } = item.request;
+  const time = useAppSelector((state) =>
+    formatRelativeDateTime(inspectedAt, selectTimeContext(state)),
+  );
+  const isSending = useAppSelector((state) => selectActiveInspectionId(state) === inspectionId);
+  const photos = useLocalPhotos(item.photos);
+  const uploads = [item, ...item.photos];
+
+  return (
+    <Card>
+      <Touchable
+        to={{ screen: 'InspectionDetail', params: { scaffoldId, inspectionId } }}
+        style={styles.link}
+      >
+        <Column flex={1}>
+          <Text variant="heading" numberOfLines={2}>
+            {item.scaffoldRef}
+          </Text>
+          <Text variant="detail" tone="neutral">
+            {joinPhrases([item.projectName, time])}
+          </Text>
+        </Column>
+        <StatusBadge status={result} />
+        <Icon name="chevron-forward" size={18} />
+      </Touchable>
+      {photos.length > 0 && <PhotoGrid photos={photos} thumbnailSize={56} />}
+      {item.state === 'acknowledged' && (
+        <ProgressBar
+          accessibilityLabel={`Upload of ${item.scaffoldRef}`}
+          fraction={uploads.filter(({ state }) => state === 'acknowledged').length / uploads.length}
+        />
+      )}
+      <Banner {...describeQueueItem(item, isSending)} />
+      {isUnsentUnsafeResult(item) && <UnsentUnsafeBanner scaffoldId={scaffoldId} />}
+      {getRejectionCode(item) && <RejectedItemActions item={item} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET.regular,
+    margin: -SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.sm,
+  },
+});

@@ -1,0 +1,71 @@
+import { formatCount, formatRelativeDateTime, joinPhrases } from '@putlog/domain';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Column, Row } from '../../components/ui/Flex';
+import { IconTile } from '../../components/ui/IconTile';
+import { Text } from '../../components/ui/Text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import {
+  getErrorMessage,
+  type RootState,
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectQueueCounts,
+  selectRefreshFailure,
+  selectTimeContext,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+
+function selectLastSyncText(state: RootState): string {
+  const lastSyncedAt = selectLastSyncedAt(state);
+  return joinPhrases([
+    !selectIsOnline(state) && 'Offline',
+    lastSyncedAt !== null &&
+      `Last sync ${formatRelativeDateTime(lastSyncedAt, selectTimeContext(state))}`,
+  ]);
+}
+
+export function SyncSummaryCard(): ReactNode {
+  const dispatch = useAppDispatch();
+  const isWide = useIsWideLayout();
+  const isOnline = useAppSelector(selectIsOnline);
+  const lastSyncText = useAppSelector(selectLastSyncText);
+  const failure = useAppSelector(selectRefreshFailure);
+  const { total, unreadable } = useAppSelector(selectQueueCounts);
+  const syncAction = useAsyncAction(() => dispatch(syncNow()));
+  const unsentCount = total + unreadable;
+  const onlineIcon = unsentCount === 0 ? 'cloud-done' : 'cloud-upload';
+  const syncButton = (
+    <Button
+      label="Sync now"
+      icon="sync"
+      isLoading={syncAction.isRunning}
+      onPress={syncAction.run}
+    />
+  );
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={isOnline ? onlineIcon : 'cloud-offline'} size={48} />
+        <Column flex={1}>
+          <Text variant="heading" headingLevel={2} aria-live="polite">
+            {unsentCount === 0
+              ? 'Everything sent'
+              : `${formatCount(unsentCount, 'inspection')} waiting`}
+          </Text>
+          <Text variant="detail" tone="neutral">
+            {lastSyncText}
+          </Text>
+        </Column>
+        {isWide && syncButton}
+      </Row>
+      {failure && <Text variant="detail">{getErrorMessage(failure)}</Text>}
+      {!isWide && syncButton}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatCount, joinPhrases } from '@putlog/domain';
+import { PENDING_SYNC_BADGE } from '../../components/status/statusAppearance';
+import type { BannerProps } from '../../components/ui/Banner';
+import {
+  getErrorMessage,
+  getRejectionCode,
+  isConnectionFailure,
+  type QueueItem,
+} from '../../store';
+
+/** Returns how far the upload has come, and the reason when the server is holding it up. */
+export function describeQueueItem(item: QueueItem, isSending: boolean): BannerProps {
+  const { state, photos } = item;
+  const sentPhotoCount = photos.filter((photo) => photo.state === 'acknowledged').length;
+  const partialProgress =
+    state === 'acknowledged' &&
+    joinPhrases(['Inspection sent', `${sentPhotoCount} of ${formatCount(photos.length, 'photo')}`]);
+
+  const rejectionCode = getRejectionCode(item);
+  if (rejectionCode) {
+    const message = getErrorMessage({ code: rejectionCode });
+    return { tone: 'danger', title: partialProgress || 'Not sent', message };
+  }
+  if (state === 'paused') {
+    return { icon: 'pause-circle', title: joinPhrases(['Paused', 'Subscription needed']) };
+  }
+  const code = [item, ...photos].find(({ failureCode }) => failureCode)?.failureCode;
+  return {
+    icon: 'cloud-upload',
+    title: partialProgress || (isSending ? 'Sending' : PENDING_SYNC_BADGE.label),
+    message: code && !isConnectionFailure({ code }) ? getErrorMessage({ code }) : undefined,
+  };
+}
