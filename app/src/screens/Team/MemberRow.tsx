@@ -1,5 +1,6 @@
 import { joinPhrases, type Member, ROLE_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
@@ -9,7 +10,6 @@ import { type TableColumn, TableRow } from '../../components/ui/Table';
 import { Text } from '../../components/ui/Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { selectUser, useAppSelector } from '../../store';
-import { StyleSheet } from 'react-native';
 
 export const MEMBER_COLUMNS: TableColumn[] = [
   { title: 'Member', flex: 5 },

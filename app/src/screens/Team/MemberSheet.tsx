@@ -1,8 +1,8 @@
 import { joinPhrases, type Member, ROLE_LABELS, type UpdateMemberRequest } from '@putlog/domain';
 import { type ReactNode, useState } from 'react';
+import { Sheet } from '../../components/overlay/Sheet';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { useToast } from '../../components/overlay/useToast';
-import { Sheet } from '../../components/overlay/Sheet';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useUpdateMemberMutation } from '../../services/api/membersApi';
