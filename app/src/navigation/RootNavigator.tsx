@@ -1,11 +1,11 @@
 import { findFocusedRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { NotFoundScreen } from '../components/layout/NotFoundScreen';
 import { Column, Row } from '../components/ui/Flex';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import InspectionDetailScreen from '../screens/InspectionDetail/InspectionDetailScreen';
 import NewInspectionScreen from '../screens/NewInspection/NewInspectionScreen';
-import { NotFoundScreen } from '../components/layout/NotFoundScreen';
 import ProjectFormScreen from '../screens/ProjectForm/ProjectFormScreen';
 import LinkTagScreen from '../screens/ReplaceTag/LinkTagScreen';
 import ReplaceTagScreen from '../screens/ReplaceTag/ReplaceTagScreen';
@@ -17,12 +17,12 @@ import ScannerScreen from '../screens/Scanner/ScannerScreen';
 import SearchScreen from '../screens/Search/SearchScreen';
 import SignInScreen from '../screens/SignIn/SignInScreen';
 import SignUpScreen from '../screens/SignUp/SignUpScreen';
-import { lazyScreens } from './lazyScreens';
-import type { RootStackParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { Sidebar } from './Sidebar';
 import { SignedInScreenGate } from './SignedInScreenGate';
 import { Tabs } from './Tabs';
+import { lazyScreens } from './lazyScreens';
+import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 

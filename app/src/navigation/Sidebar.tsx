@@ -41,7 +41,7 @@ export function Sidebar({ activeScreenName }: { activeScreenName: string | undef
         },
       ]}
     >
-      <Lattice fadeStart={0.55} />
+      <Lattice isPartial />
       <ScrollView contentContainerStyle={styles.content}>
         <Row gap="sm" style={styles.brand}>
           <Logo size={36} />
@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.sm,
     borderRadius: RADIUS.md,
-    backgroundColor: FIXED_COLORS.header,
   },
 });

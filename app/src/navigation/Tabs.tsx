@@ -7,10 +7,10 @@ import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import DashboardScreen from '../screens/Dashboard/DashboardScreen';
 import ProjectDetailScreen from '../screens/ProjectDetail/ProjectDetailScreen';
 import ProjectsScreen from '../screens/Projects/ProjectsScreen';
-import { lazyScreens } from './lazyScreens';
-import type { ProjectsStackParams, TabParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
+import { lazyScreens } from './lazyScreens';
+import type { ProjectsStackParams, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ProjectsStackParams>();

@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
 import { FIXED_COLORS } from '../../theme/colors';
 
-const TILE_WIDTH = 216;
-const TILE_HEIGHT = 104;
-/** Three bays and two lifts, with a zigzag brace in the first bay. */
-const TILE_PATH = 'M1 0V104M73 0V104M145 0V104M0 1H216M0 53H216M1 1L73 53L1 105';
+const TILE_WIDTH = 192;
+const TILE_HEIGHT = 88;
+/** Three bays and two lifts, with a zigzag brace in the last bay. */
+const TILE_PATH = 'M56 0V88M120 0V88M184 0V88M0 10H192M0 54H192M184 -34L120 10L184 54L120 98';
 
 interface LatticeProps {
-  /** The fraction of the height, from the top, over which the lattice stays hidden. */
-  fadeStart?: number;
+  /** Shows only a band near the bottom, clear of the sidebar's links and profile. */
+  isPartial?: boolean;
   bottomColor?: string;
   lineOpacity?: number;
 }
 
 /** The scaffold picture that fills headers, the sidebar and the sign-in page. */
 export function Lattice({
-  fadeStart = 0,
+  isPartial = false,
   bottomColor = FIXED_COLORS.header,
   lineOpacity = 0.13,
 }: LatticeProps): ReactNode {
@@ -29,8 +29,7 @@ export function Lattice({
         <Defs>
           <Pattern
             id={patternId}
-            x={-24}
-            y={22}
+
             width={TILE_WIDTH}
             height={TILE_HEIGHT}
             patternUnits="userSpaceOnUse"
@@ -45,11 +44,20 @@ export function Lattice({
           </Pattern>
           <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
             <Stop
-              offset={fadeStart}
+              offset={isPartial ? 0.55 : 0}
               stopColor={FIXED_COLORS.header}
-              stopOpacity={fadeStart > 0 ? 1 : 0.8}
+              stopOpacity={isPartial ? 1 : 0.7}
             />
-            <Stop offset={1} stopColor={FIXED_COLORS.header} stopOpacity={0} />
+            <Stop
+              offset={isPartial ? 0.84 : 0.99}
+              stopColor={FIXED_COLORS.header}
+              stopOpacity={0}
+            />
+            <Stop
+              offset={isPartial ? 0.93 : 1}
+              stopColor={FIXED_COLORS.header}
+              stopOpacity={isPartial ? 1 : 0}
+            />
           </LinearGradient>
         </Defs>
         {[bottomColor, `url(#${patternId})`, `url(#${fadeId})`].map((fill) => (

@@ -6,10 +6,10 @@ import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { Column } from '../ui/Flex';
-import type { HeaderProps } from './headerProps';
 import { PhoneHeader } from './PhoneHeader';
-import { type ScreenLayoutOptions, useScreenLayout } from './useScreenLayout';
 import { WideHeader } from './WideHeader';
+import type { HeaderProps } from './headerProps';
+import { type ScreenLayoutOptions, useScreenLayout } from './useScreenLayout';
 
 export interface ScreenFrameProps extends HeaderProps, ScreenLayoutOptions {
   /** A bar fixed under the content and above the keyboard. */

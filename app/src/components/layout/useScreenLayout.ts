@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ interface ScreenLayout {
 export function useScreenLayout({ isFullWidth = false }: ScreenLayoutOptions): ScreenLayout {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined && !isWide;
   const sidePadding = isWide ? SPACING.xxl : SPACING.lg;
   const columnStyle: ViewStyle = {
     width: '100%',

@@ -1,12 +1,12 @@
-import { DO_NOT_USE_LABEL, isUseProhibited, joinPhrases } from '@putlog/domain';
+import { DO_NOT_USE_LABEL, isUseProhibited } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { type ScaffoldItem, selectTimeContext, useAppSelector } from '../../store';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
-import { CATEGORY_TONES } from '../status/statusAppearance';
 import { StatusBadges } from '../status/StatusBadges';
+import { CATEGORY_TONES } from '../status/statusAppearance';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -14,7 +14,7 @@ import { type TableColumn, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
 import type { PressTarget } from '../ui/Touchable';
 import { formatCurrentTag } from './formatCurrentTag';
-import { getDueText } from './getDueText';
+import { getCardText, getDueText } from './scaffoldRowText';
 
 function createColumns(secondTitle: string): TableColumn[] {
   return [
@@ -45,10 +45,12 @@ export const ScaffoldRow = memo(function ScaffoldRow({
   const { scaffold, project, assessment } = item;
   const colors = useColors();
   const isWide = useIsWideLayout();
-  const dueText = useAppSelector((state) => getDueText(item, selectTimeContext(state)));
+  const dueText = useAppSelector((state) =>
+    (isWide ? getDueText : getCardText)(item, selectTimeContext(state)),
+  );
   const tone = CATEGORY_TONES[assessment.category];
   const dueTone = tone === 'success' ? 'neutral' : tone;
-  const isProhibited = isUseProhibited(assessment.status);
+
   const pressTarget: PressTarget = onSelect
     ? { onPress: () => onSelect(item) }
     : { to: { screen: 'ScaffoldDetail', params: { scaffoldId: scaffold.id } } };
@@ -70,9 +72,9 @@ export const ScaffoldRow = memo(function ScaffoldRow({
         <Text variant="detail" numberOfLines={2}>
           {isWithinProject ? formatCurrentTag(scaffold) : project.name}
         </Text>
-        <Row gap="xs" isWrapping style={styles.statusCell}>
+        <Row isWrapping style={styles.statusCell}>
           <StatusBadges item={item} />
-          {isProhibited && (
+          {isUseProhibited(assessment.status) && (
             <Text variant="badge" tone="danger">
               {DO_NOT_USE_LABEL}
             </Text>
@@ -104,7 +106,7 @@ export const ScaffoldRow = memo(function ScaffoldRow({
       <Row gap="xs">
         <Icon name="time-outline" size={16} tone={dueTone} />
         <Text variant="label" tone={dueTone}>
-          {joinPhrases([isProhibited && DO_NOT_USE_LABEL, dueText])}
+          {dueText}
         </Text>
       </Row>
     </Card>
@@ -113,5 +115,5 @@ export const ScaffoldRow = memo(function ScaffoldRow({
 
 const styles = StyleSheet.create({
   card: { gap: 3, paddingVertical: SPACING.md, paddingHorizontal: 14, borderLeftWidth: 5 },
-  statusCell: { alignSelf: 'stretch', columnGap: SPACING.sm },
+  statusCell: { alignSelf: 'stretch', rowGap: SPACING.xs, columnGap: SPACING.sm },
 });

@@ -10,8 +10,8 @@ import { AttentionChips } from './AttentionChips';
 import { EmptyList } from './EmptyList';
 import { FirstSteps } from './FirstSteps';
 import { StatTiles } from './StatTiles';
-import { useDashboardList } from './useDashboardList';
 import { WideDashboard } from './WideDashboard';
+import { useDashboardList } from './useDashboardList';
 
 export default function DashboardScreen(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,47 +1,77 @@
-import type { ScaffoldFilter } from '@putlog/domain';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { VIRTUALIZATION_PROPS } from '../../components/layout/ListScreen';
+import { formatNumber, type ScaffoldFilter } from '@putlog/domain';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Flex';
 import { TableHeader } from '../../components/ui/Table';
+import { Text } from '../../components/ui/Text';
+import type { ScaffoldItem } from '../../store';
 import { SPACING } from '../../theme/tokens';
 import { AttentionChips } from './AttentionChips';
 import { EmptyList } from './EmptyList';
 import type { DashboardList } from './useDashboardList';
 
-const MIN_TABLE_HEIGHT = 480;
-/** The page header and the card's own title and column headings. */
-const RESERVED_HEIGHT = 260;
+const PAGE_SIZE = 15;
 
-const TITLES: Record<ScaffoldFilter, string> = {
-  attention: 'Needs attention',
-  unsafe: 'Needs attention',
-  incomplete: 'Needs attention',
+const TITLES: Partial<Record<ScaffoldFilter, string>> = {
   overdue: 'Overdue scaffolds',
   expiring: 'Expiring scaffolds',
   current: 'Current scaffolds',
 };
 
-export function ScaffoldTableCard({ list }: { list: DashboardList }): ReactNode {
-  const { height } = useWindowDimensions();
+function PagedTable({ items }: { items: readonly ScaffoldItem[] }): ReactNode {
+  const [requestedPageIndex, setRequestedPageIndex] = useState(0);
+  const lastPageIndex = Math.ceil(items.length / PAGE_SIZE) - 1;
+  const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
+  const startIndex = pageIndex * PAGE_SIZE;
+  const pageItems = items.slice(startIndex, startIndex + PAGE_SIZE);
   return (
-    <Card title={TITLES[list.filter]} accessory={<AttentionChips list={list} />}>
+    <>
+      <View style={styles.table}>
+        <TableHeader columns={SCAFFOLD_COLUMNS} />
+        {pageItems.map((item) => (
+          <ScaffoldRow key={item.scaffold.id} item={item} />
+        ))}
+      </View>
+      {lastPageIndex > 0 && (
+        <Row gap="sm" justify="flex-end">
+          <Text variant="detail" tone="neutral" aria-live="polite">
+            {`${formatNumber(startIndex + 1)} to ${formatNumber(startIndex + pageItems.length)} of ${formatNumber(items.length)}`}
+          </Text>
+          <Button
+            label="Previous page"
+            icon="chevron-back"
+            isIconOnly
+            variant="outlined"
+            isDisabled={pageIndex === 0}
+            onPress={() => setRequestedPageIndex(pageIndex - 1)}
+          />
+          <Button
+            label="Next page"
+            icon="chevron-forward"
+            isIconOnly
+            variant="outlined"
+            isDisabled={pageIndex === lastPageIndex}
+            onPress={() => setRequestedPageIndex(pageIndex + 1)}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function ScaffoldTableCard({ list }: { list: DashboardList }): ReactNode {
+  return (
+    <Card
+      title={TITLES[list.filter] ?? 'Needs attention'}
+      accessory={<AttentionChips list={list} />}
+    >
       {list.items.length === 0 ? (
         <EmptyList list={list} />
       ) : (
-        <View style={styles.table}>
-          <TableHeader columns={SCAFFOLD_COLUMNS} />
-          <FlatList
-            {...VIRTUALIZATION_PROPS}
-            key={list.filter}
-            nestedScrollEnabled
-            data={list.items}
-            keyExtractor={({ scaffold }) => scaffold.id}
-            renderItem={({ item }) => <ScaffoldRow item={item} />}
-            style={{ maxHeight: Math.max(MIN_TABLE_HEIGHT, height - RESERVED_HEIGHT) }}
-          />
-        </View>
+        <PagedTable key={list.filter} items={list.items} />
       )}
     </Card>
   );

@@ -55,7 +55,7 @@ export function WideDashboard({ list }: { list: DashboardList }): ReactNode {
       {list.counts.total === 0 ? (
         <FirstSteps />
       ) : (
-        <TwoColumns leftShare={0.69} minWindowWidth={1260}>
+        <TwoColumns leftShare={0.6715} minWindowWidth={1260}>
           <ScaffoldTableCard list={list} />
           <>
             <DueChartCard />

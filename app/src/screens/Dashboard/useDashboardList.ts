@@ -1,12 +1,12 @@
 import { SCAFFOLD_FILTERS, type ScaffoldFilter } from '@putlog/domain';
 import { useMemo, useState } from 'react';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   type ScaffoldCounts,
   type ScaffoldItem,
   selectScaffoldCounts,
   selectScaffoldItems,
 } from '../../store';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 export interface DashboardList {
   counts: ScaffoldCounts;

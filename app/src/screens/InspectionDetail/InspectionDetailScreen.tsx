@@ -8,8 +8,8 @@ import {
 } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { DownloadReportButton } from '../../components/download/DownloadReportButton';
-import { formatTickedCount } from '../../components/inspection/checklistText';
 import { InspectionBadges } from '../../components/inspection/InspectionBadges';
+import { formatTickedCount } from '../../components/inspection/checklistText';
 import { PendingScreen } from '../../components/layout/PendingScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';

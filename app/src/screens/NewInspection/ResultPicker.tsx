@@ -1,5 +1,6 @@
 import { INSPECTION_RESULTS, type InspectionResult, STATUS_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { STATUS_APPEARANCE } from '../../components/status/statusAppearance';
 import { Column, Row } from '../../components/ui/Flex';
@@ -9,6 +10,9 @@ import { Touchable } from '../../components/ui/Touchable';
 import { FIXED_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { createStylesHook, useColors } from '../../theme/useTheme';
+
+/** Fits the longest label at the default text size. */
+const MIN_TILE_WIDTH = 90;
 
 const UNSELECTED_ICONS: Record<InspectionResult, IconName> = {
   safe: 'checkmark-circle-outline',
@@ -25,6 +29,7 @@ interface ResultPickerProps {
 export function ResultPicker({ value, error, onChange }: ResultPickerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm">
       <Row role="radiogroup" aria-label="Result" gap="sm" align="stretch" isWrapping>
@@ -39,7 +44,11 @@ export function ResultPicker({ value, error, onChange }: ResultPickerProps): Rea
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(result)}
-              style={[styles.tile, isSelected && { backgroundColor: fill, borderColor: fill }]}
+              style={[
+                styles.tile,
+                { minWidth: MIN_TILE_WIDTH * fontScale },
+                isSelected && { backgroundColor: fill, borderColor: fill },
+              ]}
             >
               <Icon name={isSelected ? icon : UNSELECTED_ICONS[result]} size={28} color={color} />
               <Text variant="strong" color={color}>
@@ -56,13 +65,12 @@ export function ResultPicker({ value, error, onChange }: ResultPickerProps): Rea
 
 const useStyles = createStylesHook((colors) => ({
   tile: {
-    flexGrow: 1,
-    minWidth: 86,
+    flex: 1,
     minHeight: 80,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: colors.controlBorder,

@@ -1,7 +1,7 @@
 import { formatCoordinates, formatCount, joinPhrases, STATUS_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { formatTickedCount } from '../../components/inspection/checklistText';
 import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
+import { formatTickedCount } from '../../components/inspection/checklistText';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
 import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';

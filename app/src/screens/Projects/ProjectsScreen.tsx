@@ -1,8 +1,8 @@
 import { formatNumber } from '@putlog/domain';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
-import type { HeaderAction } from '../../components/layout/headerProps';
 import { ListScreen } from '../../components/layout/ListScreen';
+import type { HeaderAction } from '../../components/layout/headerProps';
 import { PROJECT_COLUMNS, ProjectRow } from '../../components/project/ProjectRow';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { SyncBanner } from '../../components/status/SyncBanner';

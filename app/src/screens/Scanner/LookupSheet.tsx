@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { LOOKUP_PROBLEMS } from './lookupProblems';
 import { UnassignedTagActions } from './UnassignedTagActions';
+import { LOOKUP_PROBLEMS } from './lookupProblems';
 import type { LookupState } from './useTagLookup';
 
 export function LookupSheet({

@@ -13,8 +13,8 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { selectScaffold, selectTag, selectTimeContext, useAppSelector } from '../../store';
-import { LOOKUP_PROBLEMS } from './lookupProblems';
 import { UnassignedTagActions } from './UnassignedTagActions';
+import { LOOKUP_PROBLEMS } from './lookupProblems';
 
 /** A scanned tag that is on no scaffold: retired, or found to be unassigned by the recheck. */
 export default function ScannedTagScreen({ route }: ScreenProps<'ScannedTag'>): ReactNode {
