@@ -10,6 +10,9 @@ export default mergeConfig(reactNativeWebConfig, {
     emptyOutDir: true,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1200,
+    // The maps name each module, for readable stack traces, and hold no source text.
+    sourcemap: true,
+    rolldownOptions: { output: { sourcemapExcludeSources: true } },
   },
   plugins: [
     VitePWA({
@@ -39,6 +42,7 @@ export default mergeConfig(reactNativeWebConfig, {
         importScripts: ['notificationClick.js'],
         clientsClaim: true,
         skipWaiting: true,
+        sourcemap: false,
       },
     }),
     precompressAssets(),

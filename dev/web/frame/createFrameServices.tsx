@@ -42,7 +42,7 @@ export function createFrameServices(): PlatformServices {
     },
     signIn: submitSignInForm,
     setConnected: connectivity.setConnected,
-    triggerSync: () => document.dispatchEvent(new Event('visibilitychange')),
+    triggerSync: () => connectivity.setConnected(connectivity.isConnected()),
   };
   window.frameElement?.dispatchEvent(new CustomEvent(FRAME_READY_EVENT, { detail: controls }));
 

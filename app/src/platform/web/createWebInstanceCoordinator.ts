@@ -13,7 +13,7 @@ export function createWebInstanceCoordinator(namespace: string): InstanceCoordin
       return () => channel.removeEventListener('message', handleMessage);
     },
     guardAgainstClose() {
-      // Requested once there is unsent data, because Firefox prompts for it.
+      // Requested only when there is data to lose, because Firefox prompts for it.
       void navigator.storage.persist();
       const requestConfirmation = (event: Event): void => event.preventDefault();
       window.addEventListener('beforeunload', requestConfirmation);

@@ -1,0 +1,60 @@
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { createEmailAddress, TEST_PASSWORD } from '@putlog/server/test/accounts';
+import { createApiClient } from '@putlog/server/test/apiClient';
+
+type Screen = Page | FrameLocator;
+
+/** Matches a button or a link, because an action can be either at different widths. */
+export function getControl(screen: Screen, name: string | RegExp) {
+  const options = { name, exact: true };
+  return screen.getByRole('button', options).or(screen.getByRole('link', options));
+}
+
+export function getField(screen: Screen, name: string) {
+  return screen.getByRole('textbox', { name, exact: true });
+}
+
+export function getStatusPanel(screen: Screen) {
+  return screen.getByRole('region', { name: 'Status' });
+}
+
+export async function submitForm(
+  screen: Screen,
+  valuesByLabel: Record<string, string>,
+  submitLabel: string,
+) {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(screen, label).fill(value);
+  await getControl(screen, submitLabel).click();
+}
+
+/** Signs up on the open Sign in screen, and returns the new manager's API client. */
+export async function signUp(page: Page) {
+  await getControl(page, 'Start a 14-day free trial').click();
+  const fields = {
+    'Your name': 'Test Manager',
+    'Company name': 'Test Scaffolding',
+    Email: createEmailAddress(),
+    Password: TEST_PASSWORD,
+  };
+  const [response] = await Promise.all([
+    page.waitForResponse('**/api/auth/signup'),
+    submitForm(page, fields, 'Start free trial'),
+  ]);
+  return createApiClient(new URL(page.url()).origin, (await response.json()).accessToken);
+}
+
+/** Links the tag that has just been scanned to a new scaffold in the company's only project. */
+export async function linkToNewScaffold(screen: Screen, reference: string) {
+  await getControl(screen, 'Link to new scaffold').click();
+  await submitForm(screen, { Reference: reference }, 'Save scaffold');
+}
+
+/** Records Safe with every item ticked from Scaffold detail, in the 4 taps that it may take. */
+export async function saveCleanInspection(screen: Screen) {
+  await getControl(screen, 'New inspection').click();
+  await screen.getByRole('radio', { name: 'Safe', exact: true }).click();
+  await getControl(screen, 'Tick all').click();
+  await getControl(screen, 'Save inspection').click();
+  await expect(getControl(screen, 'Scan next tag')).toBeVisible();
+}
