@@ -1,6 +1,23 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These preload address bar pages, which costs about 0.5 s of CPU for each browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own, so these repeat its entries for requests and navigation.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 // A test runs at phone width unless it is tagged @desktop (desktop only) or @responsive (both).
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +28,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
     actionTimeout: 20_000,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

@@ -6,5 +6,7 @@ import './global.css';
 export function renderApp(services: PlatformServices): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('The document has no element with id "root"');
-  createRoot(container).render(<App services={services} />);
+  // An error that a boundary catches still reaches the window's `error` listeners.
+  const root = createRoot(container, { onCaughtError: (error) => reportError(error) });
+  root.render(<App services={services} />);
 }

@@ -39,6 +39,7 @@ export const test = baseTest.extend({
       use({
         ...launchOptions,
         args: [
+          ...launchOptions.args,
           '--deny-permission-prompts',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${cameraFilePath}`,

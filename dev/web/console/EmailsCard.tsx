@@ -11,6 +11,7 @@ export function EmailsCard({ emails }: Pick<ConsoleState, 'emails'>): ReactEleme
   function retargetLinks(emailDocument: Document | null): void {
     for (const link of emailDocument?.links ?? []) {
       link.target = FRAME_NAME;
+      link.host = window.location.host;
       link.addEventListener('click', () => dialogRef.current?.close());
     }
   }

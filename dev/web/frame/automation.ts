@@ -19,6 +19,10 @@ export function navigateToPath(path: string): void {
   window.dispatchEvent(new PopStateEvent('popstate'));
 }
 
+export function closeOpenSheet(): void {
+  document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+}
+
 async function fillInput(selector: string, text: string): Promise<HTMLInputElement | null> {
   const input = await waitForValue(() => document.querySelector<HTMLInputElement>(selector));
   // React ignores an `input` event after an assignment to the element's own `value` property.

@@ -9,7 +9,7 @@ import {
   createFakePhotoCapture,
   createFakeQrScanner,
 } from '../../fakes/app';
-import { navigateToPath, submitSignInForm, waitForValue } from './automation';
+import { closeOpenSheet, navigateToPath, submitSignInForm, waitForValue } from './automation';
 import {
   createFrameTokenStore,
   FRAME_NAME,
@@ -18,6 +18,7 @@ import {
 } from './frameControls';
 import { createSamplePhotoUri, getPictureUri } from './samplePhotos';
 
+const SCANNER_PATH = '/scan';
 const PREVIEW_STYLE = {
   position: 'absolute',
   width: '100%',
@@ -36,7 +37,8 @@ export function createFrameServices(): PlatformServices {
 
   const controls: FrameControls = {
     scanTag: async (code) => {
-      if (!qrScanner.isActive()) navigateToPath('/scan');
+      if (window.location.pathname === SCANNER_PATH) closeOpenSheet();
+      else if (!qrScanner.isActive()) navigateToPath(SCANNER_PATH);
       await waitForValue(qrScanner.isActive);
       qrScanner.emitFrame([getTagPayload(code)]);
     },
