@@ -5,8 +5,8 @@ import {
   toTimestamp,
 } from '@putlog/domain';
 import type { ServerDependencies } from '../../dependencies';
-import type { Actor } from '../../http/access';
 import { ApiError } from '../../http/ApiError';
+import type { Actor } from '../../http/access';
 import { requireFound } from '../../http/requireFound';
 import { getInspections } from '../inspections/getInspections';
 import { getTimelineQuery, type TimelineEntry } from './timelineQuery';
@@ -53,7 +53,7 @@ export async function getHistoryPage(
   const items = pageEntries.map((entry): HistoryEntry => {
     if (entry.type !== 'inspection') return { ...entry, occurredAt: toTimestamp(entry.occurredAt) };
     const inspection = requireFound(inspectionById.get(entry.id), 'inspection', entry.id);
-    return { type: 'inspection', occurredAt: inspection.inspectedAt, ...inspection };
+    return Object.assign(inspection, { type: entry.type, occurredAt: inspection.inspectedAt });
   });
   const lastEntry = pageEntries.at(-1);
   return {

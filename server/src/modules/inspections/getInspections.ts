@@ -1,39 +1,42 @@
-import { type Inspection, toTimestamp } from '@putlog/domain';
+import type { Inspection } from '@putlog/domain';
 import { and, eq, sql } from 'drizzle-orm';
+import { formatTimestamp, selectJsonObject } from '../../database/json';
 import { defineQuery } from '../../database/queries';
-import { inspections } from '../../database/schema/inspections';
+import { inspections, photos } from '../../database/schema/inspections';
 import type { ServerDependencies } from '../../dependencies';
 import type { Actor } from '../../http/access';
 import { signPhotoUrl } from '../photos/photoUrls';
 
 type PhotoTuple = [id: string, takenAt: string, fileKey: string, thumbnailKey: string];
 
+const INSPECTION_COLUMNS = {
+  id: inspections.id,
+  scaffoldId: inspections.scaffoldId,
+  result: inspections.result,
+  checklist: inspections.checklist,
+  comments: inspections.comments,
+  actionTaken: inspections.actionTaken,
+  furtherAction: inspections.furtherAction,
+  inspectorId: inspections.inspectorId,
+  inspectorName: inspections.inspectorName,
+  inspectorJobTitle: inspections.inspectorJobTitle,
+  lat: inspections.lat,
+  lng: inspections.lng,
+  inspectedAt: inspections.inspectedAt,
+  isTimeAdjusted: inspections.isTimeAdjusted,
+  nextDueAt: inspections.nextDueAt,
+  declaredPhotoCount: sql<number>`cardinality(photo_ids)`,
+  photos: sql<PhotoTuple[]>`to_json(array(
+    select json_build_array(photos.id, ${formatTimestamp(photos.takenAt)}, file_key, thumbnail_key)
+    from photos
+    where cardinality(inspections.photo_ids) > 0
+      and (photos.company_id, inspection_id) = (inspections.company_id, inspections.id)
+    order by photo_index))`,
+};
+
 const getInspectionsQuery = defineQuery((executor) =>
   executor
-    .select({
-      id: inspections.id,
-      scaffoldId: inspections.scaffoldId,
-      result: inspections.result,
-      checklist: inspections.checklist,
-      comments: inspections.comments,
-      actionTaken: inspections.actionTaken,
-      furtherAction: inspections.furtherAction,
-      inspectorId: inspections.inspectorId,
-      inspectorName: inspections.inspectorName,
-      inspectorJobTitle: inspections.inspectorJobTitle,
-      lat: inspections.lat,
-      lng: inspections.lng,
-      inspectedAt: inspections.inspectedAt,
-      isTimeAdjusted: inspections.isTimeAdjusted,
-      nextDueAt: inspections.nextDueAt,
-      declaredPhotoCount: sql<number>`cardinality(photo_ids)`,
-      photos: sql<PhotoTuple[]>`to_json(array(
-        select json_build_array(photos.id, taken_at, file_key, thumbnail_key)
-        from photos
-        where cardinality(inspections.photo_ids) > 0
-          and (photos.company_id, inspection_id) = (inspections.company_id, inspections.id)
-        order by photo_index))`,
-    })
+    .select({ inspection: selectJsonObject(INSPECTION_COLUMNS) })
     .from(inspections)
     .where(
       and(
@@ -51,11 +54,11 @@ export async function getInspections(
   inspectionIds: string[],
 ): Promise<Inspection[]> {
   const rows = await getInspectionsQuery(database).execute({ companyId, inspectionIds });
-  return rows.map((row) => ({
-    ...row,
-    photos: row.photos.map(([id, takenAt, fileKey, thumbnailKey]) => ({
+  return rows.map(({ inspection }) => ({
+    ...inspection,
+    photos: inspection.photos.map(([id, takenAt, fileKey, thumbnailKey]) => ({
       id,
-      takenAt: toTimestamp(takenAt),
+      takenAt,
       url: signPhotoUrl(settings.jwtSecret, fileKey),
       thumbnailUrl: signPhotoUrl(settings.jwtSecret, thumbnailKey),
     })),

@@ -4,8 +4,8 @@ import type { QueryExecutor, Transaction } from '../../database/connection';
 import { matchTenantRow } from '../../database/queries';
 import { projects } from '../../database/schema/projects';
 import type { Actor } from '../../http/access';
-import { requireFound } from '../../http/requireFound';
 import { getNaturallySortedPage } from '../../http/naturalPagination';
+import { requireFound } from '../../http/requireFound';
 
 const { companyId, createdAt, updatedAt, ...storedColumns } = getTableColumns(projects);
 

@@ -1,52 +1,29 @@
-import { parseTagCode, type Tag, type TagLookup, type TagRetirementReason } from '@putlog/domain';
+import { parseTagCode, type Tag, type TagLookup } from '@putlog/domain';
 import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../../database/connection';
+import { formatTimestamp } from '../../database/json';
 import { defineQuery } from '../../database/queries';
 import { scaffolds } from '../../database/schema/scaffolds';
 import { tagLinks } from '../../database/schema/tagLinks';
 import { tags } from '../../database/schema/tags';
 import type { ServerDependencies } from '../../dependencies';
-import type { Actor } from '../../http/access';
 import { ApiError } from '../../http/ApiError';
+import type { Actor } from '../../http/access';
 import { applyEffectiveStatus, SCAFFOLD_COLUMNS } from '../scaffolds/scaffoldQueries';
 
-const TAG_COLUMNS = {
+/** Selects a `Tag` from `tags` left-joined to `tagLinks` on `isOpenOrRetiredLink`. */
+export const TAG_COLUMNS = {
   code: tags.code,
   state: tags.state,
   scaffoldId: tagLinks.scaffoldId,
-  retiredAt: tagLinks.unlinkedAt,
-  reason: tagLinks.retirementReason,
+  retirement: sql<Tag['retirement']>`case when retirement_reason is not null then json_build_object(
+    'retiredAt', ${formatTimestamp(tagLinks.unlinkedAt)}, 'reason', retirement_reason) end`,
 };
 
 /** A unique index allows each tag at most one such link. */
-const isOpenOrRetiredLink = and(
+export const isOpenOrRetiredLink = and(
   eq(tagLinks.tagId, tags.id),
   or(isNull(tagLinks.unlinkedAt), isNotNull(tagLinks.retirementReason)),
 );
-
-interface TagRow extends Omit<Tag, 'retirement'> {
-  retiredAt: string | null;
-  reason: TagRetirementReason | null;
-}
-
-function toTag({ code, state, scaffoldId, retiredAt, reason }: TagRow): Tag {
-  return {
-    code,
-    state,
-    scaffoldId,
-    retirement: retiredAt && reason ? { retiredAt, reason } : null,
-  };
-}
-
-export async function listTags(executor: QueryExecutor, companyId: string): Promise<Tag[]> {
-  const rows = await executor
-    .select(TAG_COLUMNS)
-    .from(tags)
-    .leftJoin(tagLinks, isOpenOrRetiredLink)
-    .where(eq(tags.companyId, companyId))
-    .orderBy(sql`${tags.code} collate "C"`);
-  return rows.map(toTag);
-}
 
 const getLookupQuery = defineQuery((executor) =>
   executor
@@ -68,5 +45,5 @@ export async function lookUpTag(
 ): Promise<TagLookup> {
   const [row] = await getLookupQuery(database).execute({ companyId, code: parseTagCode(input) });
   if (!row) throw new ApiError('TAG_NOT_FOUND', 'code matches no tag of this company');
-  return { ...toTag(row), scaffold: row.scaffold && applyEffectiveStatus(row.scaffold, clock) };
+  return { ...row, scaffold: row.scaffold && applyEffectiveStatus(row.scaffold, clock) };
 }
