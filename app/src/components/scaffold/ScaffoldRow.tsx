@@ -1,4 +1,4 @@
-import { DO_NOT_USE_LABEL, isUseProhibited } from '@putlog/domain';
+import { DO_NOT_USE_LABEL, isUseProhibited, joinPhrases } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';

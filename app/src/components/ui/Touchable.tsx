@@ -1,6 +1,7 @@
 import { useLinkProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -29,8 +30,11 @@ interface LinkProps extends SurfaceProps {
 }
 
 function PressableSurface({ style, children, ...props }: SurfaceProps): ReactNode {
+  // The native renderer knows neither aria-current nor aria-pressed.
+  const isSelected =
+    Platform.OS === 'web' ? undefined : Boolean(props['aria-current'] ?? props['aria-pressed']);
   return (
-    <Pressable role="button" {...props} style={style}>
+    <Pressable role="button" aria-selected={isSelected} {...props} style={style}>
       {({ pressed, hovered }) => (
         <>
           {children}

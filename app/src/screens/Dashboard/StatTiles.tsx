@@ -67,7 +67,7 @@ export function StatTiles({
             key={value}
             aria-label={`${count} ${label} ${detail}`}
             aria-pressed={isSelected}
-            accessibilityState={{ selected: isSelected }}
+
             onPress={() => setFilter(isSelected ? 'attention' : value)}
             style={[
               styles.tile,
