@@ -1,13 +1,18 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer as createTcpServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { DAY_MS } from '@putlog/domain';
 import { sql } from 'drizzle-orm';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createEmailAddress, getLinkToken, signUpCompany, TEST_PASSWORD } from '../test/accounts';
+import { forceRace } from '../test/races';
 import { getOutcome } from '../test/responses';
 import { setUpTestServer } from '../test/testServer';
+import { createServer } from './createServer';
+import { connectDatabase } from './database/connection';
 import { createLogger } from './logger';
 
 const INDEX_HTML = '<!doctype html><title>Putlog</title>';
@@ -66,6 +71,35 @@ it('sends the business time with every API response', async () => {
   for (const { headers } of responses) {
     expect(Date.parse(headers.get('x-server-time'))).toBeGreaterThanOrEqual(startTime);
   }
+});
+
+it('sends the time at which a slow request ends', async () => {
+  const manager = await signUpCompany(server);
+  const startTime = server.clock.now().getTime();
+
+  const [{ headers }] = await forceRace(
+    server,
+    { table: 'users', id: manager.user.id },
+    async (waitUntilBlocked) => {
+      const request = manager.patch('/me', { jobTitle: 'Director' });
+      await waitUntilBlocked(1);
+      server.clock.advanceBy(DAY_MS);
+      return [request];
+    },
+  );
+
+  expect(Date.parse(headers.get('x-server-time'))).toBeGreaterThanOrEqual(startTime + DAY_MS);
+});
+
+it('answers the health check with 503 while the database is unreachable', async () => {
+  const listener = createTcpServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+  onTestFinished(() => listener.close());
+  await once(listener, 'listening');
+  const database = connectDatabase(`postgresql://putlog@127.0.0.1:${listener.address().port}`);
+
+  const response = await createServer({ ...server, database }).inject('/api/health');
+
+  expect(response.json().error.code).toBe('SERVICE_UNAVAILABLE');
 });
 
 it('generates the OpenAPI document from the schemas', async () => {

@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyRateLimit from '@fastify/rate-limit';
@@ -6,14 +7,21 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Clock } from '../adapters/clock';
 import type { ServerDependencies } from '../dependencies';
 import { ROUTE_PLUGINS } from '../modules/routePlugins';
-import { registerAccessControl } from './access';
 import { ApiError } from './ApiError';
+import { registerAccessControl } from './access';
 import { registerOpenApi } from './openApi';
 
+/** A third of the default's CPU time on a large snapshot, for 13% more bytes. */
+const BROTLI_OPTIONS = {
+  chunkSize: 64 * 1024,
+  params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 3, [zlibConstants.BROTLI_PARAM_LGWIN]: 18 },
+};
+
+/** Call this as the response is sent: an earlier time would set the app's clock back. */
 export function setApiHeaders(reply: FastifyReply, clock: Clock): FastifyReply {
+  if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   return reply
     .header(SERVER_TIME_HEADER, clock.now().toISOString())
-    .header('cache-control', 'no-store')
     .header('x-content-type-options', 'nosniff');
 }
 
@@ -21,7 +29,7 @@ export async function registerApi(
   server: FastifyInstance,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onSend', (_request, reply, _payload, done) => {
     setApiHeaders(reply, dependencies.clock);
     done();
   });
@@ -30,6 +38,7 @@ export async function registerApi(
   });
   await server.register(fastifyCompress, {
     encodings: ['br', 'gzip'],
+    brotliOptions: BROTLI_OPTIONS,
     globalDecompression: false,
   });
   await server.register(fastifyCookie, {

@@ -7,7 +7,8 @@ import { ApiError } from './ApiError';
 import { translateConstraintViolation } from './constraintErrors';
 
 /** SQLSTATE classes 08, 53 and 57 (connection, resources, operator), and socket errors. */
-const UNAVAILABLE_CODE_PATTERN = /^((08|53|57)\w{3}|ECONNREFUSED|ECONNRESET|ETIMEDOUT)$/;
+const UNAVAILABLE_CODE_PATTERN =
+  /^((08|53|57)\w{3}|EAI_AGAIN|ECONNREFUSED|ECONNRESET|EHOSTUNREACH|ENOTFOUND|EPIPE|ETIMEDOUT)$/;
 /** pg reports these connection failures without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

@@ -7,8 +7,8 @@ import {
 } from '@putlog/domain';
 import type { RoutePlugin } from '../../http/RoutePlugin';
 import { ADDRESS_RATE_LIMIT, createAccountRateLimiter } from './rateLimits';
-import { deleteSession, refreshSession } from './sessions';
 import { clearSessionCookie, createSessionResponse, readRefreshToken } from './sessionTransport';
+import { deleteSession, refreshSession } from './sessions';
 import { signIn } from './signIn';
 import { signUp } from './signUp';
 
