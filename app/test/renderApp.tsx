@@ -37,6 +37,11 @@ jest.useFakeTimers({
   ],
 });
 
+// Responses arrive between a test's steps, where no act() can enclose their updates.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export const server = { url: process.env.TEST_SERVER_URL, clock: { now: () => new Date() } };
 
 /** Returns the fake services of a phone on which `member` is signed in. */

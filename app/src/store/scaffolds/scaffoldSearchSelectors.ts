@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeSearchText, parseTagCode } from '@putlog/domain';
+import { createSearchMatcher, normalizeSearchText, normalizeTagCode } from '@putlog/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
 import { type ScaffoldItem, selectScaffoldItems } from './scaffoldItemSelectors';
@@ -19,7 +19,7 @@ export const selectMatchingScaffoldItems = createSelector(
   [selectScaffoldItems, selectSearchTexts, (_state: RootState, query: string) => query],
   (items, searchTexts, query) => {
     const isMatch = createSearchMatcher(query);
-    const codeFragment = parseTagCode(query) ?? query.replace(/[\s-]/g, '').toUpperCase();
+    const codeFragment = normalizeTagCode(query);
     const isCodeSearch = codeFragment.length >= MIN_TAG_CODE_FRAGMENT_LENGTH;
     return items.filter(
       ({ scaffold }, index) =>
