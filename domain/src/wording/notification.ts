@@ -22,13 +22,13 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
     tone: 'danger',
     singularPredicate: 'has expired',
     pluralPredicate: 'have expired',
-    formatDetail: (dueTime) => `${DO_NOT_USE_LABEL}. Inspection was due ${dueTime}.`,
+    formatDetail: (dueTime) => `${DO_NOT_USE_LABEL}. Due ${dueTime}.`,
   },
   unsafe: {
     tone: 'danger',
     singularPredicate: 'was marked Unsafe',
     pluralPredicate: 'were marked Unsafe',
-    formatDetail: () => `${DO_NOT_USE_LABEL} until it passes a new inspection.`,
+    formatDetail: () => `${DO_NOT_USE_LABEL} until passed as Safe.`,
   },
   conflict: {
     tone: 'danger',

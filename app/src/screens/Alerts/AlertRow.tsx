@@ -1,8 +1,6 @@
 import {
   describeNotification,
   formatRelativeDateTime,
-  joinPhrases,
-  type Scaffold,
   type ScaffoldNotification,
 } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
@@ -19,24 +17,19 @@ interface AlertRowProps {
   onMarkRead: (request: { ids: string[] }) => unknown;
 }
 
-function isInspectedSince(
-  scaffold: Scaffold | undefined,
-  { sentAt }: ScaffoldNotification,
-): boolean {
-  return (scaffold?.lastInspection?.inspectedAt ?? '') > sentAt;
-}
-
+/** After a later inspection, the row gives that inspection's time in place of the warning. */
 export const AlertRow = memo(function AlertRow({
   notification,
   onMarkRead,
 }: AlertRowProps): ReactNode {
   const { id, kind, scaffoldId, projectName, sentAt, readAt } = notification;
   const timeContext = useAppSelector(selectTimeContext);
-  const isSuperseded = useAppSelector((state) =>
-    isInspectedSince(selectScaffold(state, scaffoldId), notification),
+  const inspectedAt = useAppSelector(
+    (state) => selectScaffold(state, scaffoldId)?.lastInspection?.inspectedAt,
   );
-  const { title, detail, tone: kindTone } = describeNotification(notification, timeContext);
-  const tone = isSuperseded ? 'neutral' : kindTone;
+  const isSuperseded = inspectedAt !== undefined && inspectedAt > sentAt;
+  const description = describeNotification(notification, timeContext);
+  const tone = isSuperseded ? 'neutral' : description.tone;
   const isUnread = readAt === null;
   return (
     <Card
@@ -46,24 +39,23 @@ export const AlertRow = memo(function AlertRow({
       <Row gap="md" align="flex-start">
         <IconTile icon={NOTIFICATION_KIND_ICONS[kind]} tone={tone} size={44} />
         <Column flex={1} gap="xs">
-          <Row gap="sm" align="flex-start">
-            <Column flex={1}>
-              <Text variant={isUnread ? 'strong' : 'body'}>{title}</Text>
-              <Text variant="detail" tone="neutral" numberOfLines={1}>
-                {projectName}
-              </Text>
-            </Column>
+          <Row gap="sm" justify="space-between">
+            <Text variant={isUnread ? 'strong' : 'body'}>{description.title}</Text>
             {isUnread && <Badge label="New" tone="primary" variant="filled" />}
           </Row>
-          <Text variant={isSuperseded ? 'detail' : 'label'} tone={tone}>
-            {detail}
+          <Text variant="label" tone={tone}>
+            {isSuperseded
+              ? `Inspected again ${formatRelativeDateTime(inspectedAt, timeContext)}.`
+              : description.detail}
           </Text>
-          <Text variant="small" tone="neutral">
-            {joinPhrases([
-              `Sent ${formatRelativeDateTime(sentAt, timeContext)}`,
-              isSuperseded && 'Inspected since',
-            ])}
-          </Text>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="small" tone="neutral" numberOfLines={1}>
+              {projectName}
+            </Text>
+            <Text variant="small" tone="neutral">
+              {`Sent ${formatRelativeDateTime(sentAt, timeContext)}`}
+            </Text>
+          </Row>
         </Column>
       </Row>
     </Card>

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
 import { Screen } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/status/SyncBanner';
-import { Banner } from '../../components/ui/Banner';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -16,9 +15,9 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { CheckoutButton } from './CheckoutButton';
+import { CheckoutAction } from './CheckoutAction';
 import { describeSubscription } from './describeSubscription';
-import { SubscriptionPanel } from './SubscriptionPanel';
+import { SubscriptionCard } from './SubscriptionCard';
 
 /** The payment's webhook can arrive after the user has returned from the checkout. */
 const PAYMENT_POLLING_INTERVAL_MS = 5000;
@@ -51,16 +50,15 @@ export default function BillingScreen(): ReactNode {
       onRefresh={refetch}
     >
       <SyncBanner />
-      {subscription ? <SubscriptionPanel {...subscription} /> : <Skeleton rowCount={1} />}
-      {checkoutLabel !== undefined &&
-        (billing?.isCheckoutAvailable === false ? (
-          <Banner
-            title="Online payment is not set up"
-            message={`To pay, contact ${supportEmail ?? 'whoever runs Putlog for your company'}.`}
-          />
-        ) : (
-          <CheckoutButton label={checkoutLabel} />
-        ))}
+      {subscription ? (
+        <SubscriptionCard {...subscription}>
+          {checkoutLabel !== undefined && (
+            <CheckoutAction label={checkoutLabel} billing={billing} />
+          )}
+        </SubscriptionCard>
+      ) : (
+        <Skeleton rowCount={1} />
+      )}
       <RowGroup title="What is included">
         <ListRow
           icon="business"

@@ -1,16 +1,28 @@
+import type { Billing } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePlatformServices } from '../../hooks/usePlatformServices';
 import { useCreateCheckoutMutation } from '../../services/api/billingApi';
 
-export function CheckoutButton({ label }: { label: string }): ReactNode {
+interface CheckoutActionProps {
+  label: string;
+  billing: Billing | undefined;
+}
+
+/** Opens the hosted checkout or, where the server has none, says whom to contact. */
+export function CheckoutAction({ label, billing }: CheckoutActionProps): ReactNode {
   const { linkHandler } = usePlatformServices();
   const [createCheckout] = useCreateCheckoutMutation();
   const { run, isRunning } = useAsyncAction(async () => {
     const { checkoutUrl } = await createCheckout(undefined).unwrap();
     await linkHandler.openUrl(checkoutUrl);
   });
+  if (billing?.isCheckoutAvailable === false) {
+    const contact = billing.supportEmail ?? 'whoever runs Putlog for your company';
+    return <Banner title="Online payment is not set up" message={`To pay, contact ${contact}.`} />;
+  }
   return (
     <Button label={label} icon="card-outline" size="large" isLoading={isRunning} onPress={run} />
   );
