@@ -98,7 +98,7 @@ export default function TagsScreen(): ReactNode {
           />
         </>
       )}
-      <SearchField label="Search code, scaffold or project" value={query} onChangeText={setQuery} />
+      <SearchField label="Search code or scaffold" value={query} onChangeText={setQuery} />
       <FilterChips
         accessibilityLabel="Tag state"
         options={filterOptions}
@@ -110,7 +110,7 @@ export default function TagsScreen(): ReactNode {
         isOpen={openSheet === 'print'}
         icon="print"
         title="Print tags"
-        subtitle={unassignedLabel}
+        subtitle={`${unassignedLabel}, including any already printed or ordered.`}
         onClose={closeSheet}
       >
         <PrintTagsForm onDelivered={closeSheet} />

@@ -1,8 +1,7 @@
 import {
   compareCodeUnits,
-  parseTagCode,
+  normalizeTagCode,
   type Tag,
-  TAG_CODE_LENGTH,
   TAG_STATES,
   type TagState,
 } from '@putlog/domain';
@@ -10,12 +9,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { type RootState, selectMatchingScaffoldItems, selectTags } from '../../store';
 
 export type TagFilter = TagState | 'all';
-
-/** Applies the rules of `parseTagCode` to part of a code. */
-function normalizeTagCode(query: string): string {
-  const fragment = query.replace(/[\s-]/g, '');
-  return parseTagCode(fragment.padEnd(TAG_CODE_LENGTH, '0'))?.slice(0, fragment.length) ?? query;
-}
 
 const selectSortedTags = createSelector([selectTags], (tags) =>
   [...tags].sort(

@@ -1,4 +1,5 @@
-import { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { CHECKLIST_ITEMS, CHECKLIST_LABELS, formatZonedTime, STATUS_LABELS } from '@putlog/domain';
 import { type Options, stringify } from 'csv-stringify';
 import type { InspectionRecord } from './inspectionRecords';
@@ -54,7 +55,12 @@ export function renderRegisterCsv(
   timeZone: string,
 ): Readable {
   const valueGetters = Object.values(VALUE_GETTER_BY_HEADING);
-  return Readable.from(records)
-    .map((record: InspectionRecord) => valueGetters.map((getValue) => getValue(record, timeZone)))
-    .compose(stringify(CSV_OPTIONS));
+  async function* generateRows(): AsyncGenerator<unknown[]> {
+    for await (const record of records) {
+      yield valueGetters.map((getValue) => getValue(record, timeZone));
+      await setImmediate();
+    }
+  }
+  // A failure destroys the returned stream with its error, so the callback has nothing to do.
+  return pipeline(generateRows(), stringify(CSV_OPTIONS), () => undefined);
 }

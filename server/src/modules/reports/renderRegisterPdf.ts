@@ -4,6 +4,7 @@ import {
   formatNumber,
   INSPECTION_RESULTS,
   isUseProhibited,
+  joinPhrases,
   STATUS_LABELS,
 } from '@putlog/domain';
 import { drawPageFooter, drawPageHeader, PAGE_MARGINS } from '../../pdf/page';
@@ -55,7 +56,7 @@ export function renderRegisterPdf(
   createdAt: Date,
 ): Readable {
   const { companyName, timeZone } = scope;
-  const subject = [scope.scaffoldRef, scope.projectName].filter(Boolean).join(' · ');
+  const subject = joinPhrases([scope.scaffoldRef, scope.projectName]);
   const footerCaption = `${formatPeriod(scope.range)} · ${subject}`;
   const info = { Title: `${DOCUMENT_TITLE}: ${subject}`, Author: companyName };
   const options = { size: 'A4', layout: 'landscape', margins: PAGE_MARGINS, info } as const;
