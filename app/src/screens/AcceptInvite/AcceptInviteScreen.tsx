@@ -1,4 +1,4 @@
-import { acceptInviteRequestSchema, INVITE_VALIDITY_DAYS, ROLE_LABELS } from '@putlog/domain';
+import { acceptInviteRequestSchema, INVITE_VALIDITY_DAYS } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import {
   LinkFormScreen,
@@ -56,7 +56,7 @@ export default function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'
   return (
     <LinkFormScreen
       title={`Join ${invite.companyName}`}
-      subtitle={`${invite.inviterName} has invited you. Your role: ${ROLE_LABELS[invite.role]}.`}
+      subtitle={`${invite.inviterName} has invited you as ${invite.role === 'manager' ? 'a manager' : 'an inspector'}.`}
       email={invite.email}
     >
       <TextField

@@ -1,4 +1,4 @@
-import { joinPhrases, type Member, ROLE_LABELS } from '@putlog/domain';
+import { type Member, ROLE_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/ui/Avatar';
@@ -50,7 +50,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
           </Column>
         </Row>
         <Text variant="detail" tone="neutral">
-          {joinPhrases([member.email, member.phone])}
+          {[member.email, member.phone].filter(Boolean).join('\n')}
         </Text>
         {roleBadge}
         <Row justify="space-between" style={styles.cell}>

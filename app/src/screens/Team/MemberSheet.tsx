@@ -13,6 +13,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+import { ContactDetails } from './ContactDetails';
 import { RoleField } from './RoleField';
 
 export function MemberSheet({
@@ -56,10 +57,11 @@ export function MemberSheet({
     <Sheet
       isOpen
       title={member.name}
-      subtitle={joinPhrases([member.jobTitle, member.email, member.phone])}
+      subtitle={joinPhrases([member.jobTitle, member.active ? 'Active' : 'Deactivated'])}
       icon="person"
       onClose={onClose}
     >
+      <ContactDetails member={member} />
       <RoleField value={role} onChange={setRole} />
       {error && <Banner tone="danger" title={getErrorMessage(error)} />}
       <Button

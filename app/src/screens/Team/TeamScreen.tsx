@@ -32,9 +32,15 @@ export default function TeamScreen(): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const showInvite = (invite: Invite): void => setSheet({ type: 'invite', invite });
+  const refreshAction: HeaderAction = {
+    label: 'Refresh',
+    icon: 'refresh',
+    onPress: () => void refetch(),
+  };
   const inviteAction: HeaderAction = {
     label: 'Invite member',
     icon: 'person-add',
+    variant: 'filled',
     isDisabled: !hasWriteAccess,
     onPress: () => setSheet({ type: 'newInvite' }),
   };
@@ -67,7 +73,7 @@ export default function TeamScreen(): ReactNode {
         title="Team"
         caption={team?.summary}
         breadcrumbs={SETTINGS_BREADCRUMBS}
-        actions={isWide ? [inviteAction] : []}
+        actions={isWide ? [refreshAction, inviteAction] : [refreshAction]}
         items={members}
         columns={MEMBER_COLUMNS}
         getKey={({ id }) => id}
@@ -86,7 +92,6 @@ export default function TeamScreen(): ReactNode {
             icon="cloud-offline"
             title="This list may be out of date"
             message={getErrorMessage(error)}
-            action={{ label: 'Retry', onPress: () => void refetch() }}
           />
         )}
         {!isEmailEnabled && (
