@@ -73,6 +73,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnly,
             icon && styles.withIcon,
             endAction && styles.withAction,
             isFocused && styles.focused,
@@ -111,6 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 16,
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
+  readOnly: { borderColor: colors.divider, backgroundColor: colors.neutral.tint },
   withIcon: { paddingLeft: 42 },
   withAction: { paddingRight: TOUCH_TARGET.regular + SPACING.xs },
   focused: { borderColor: colors.primary.text },
