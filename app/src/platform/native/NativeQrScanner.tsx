@@ -58,7 +58,6 @@ function ActiveQrScanner({
       isActive
       codeScanner={codeScanner}
       torch={isTorchOn && device.hasTorch ? 'on' : 'off'}
-      enableZoomGesture
       // A SurfaceView ignores clipping and screen transitions.
       androidPreviewViewType="texture-view"
       onStarted={() => onReady({ hasTorch: device.hasTorch })}
