@@ -11,7 +11,7 @@ import { rootReducer, type RootState } from './rootReducer';
 import { endSession } from './session/endSession';
 import { ignoreFailure } from './storageAccess';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: PlatformServices): AppStore {
   const dependencies: ThunkDependencies = {

@@ -1,10 +1,5 @@
 export { useGetDismantledScaffoldsInfiniteQuery } from '../services/api/dismantledScaffoldsApi';
-export {
-  getErrorMessage,
-  isConnectionFailure,
-  parseErrorBody,
-  toFailure,
-} from '../services/errors';
+export { getErrorMessage, isConnectionFailure, toFailure } from '../services/errors';
 export type { Failure, FailureCode } from '../services/failure';
 export type { Appearance } from '../services/sync/deviceRecords';
 export type { Draft, DraftValues } from '../services/sync/draftStorage';
@@ -42,10 +37,8 @@ export {
   selectActiveInspectionId,
   selectHasUnsentUnsafeResult,
   selectIsQueuePaused,
-  selectIsSyncing,
   selectQueueCounts,
   selectQueueItems,
-  selectScaffoldQueueItems,
 } from './queue/queueSelectors';
 export type { RootState } from './rootReducer';
 export {

@@ -30,7 +30,9 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
     formatRelativeDateTime(inspectedAt, selectTimeContext(state)),
   );
   const isSending = useAppSelector((state) => selectActiveInspectionId(state) === inspectionId);
-  const photos = useLocalPhotos(item.photos);
+  const unsentPhotos = useLocalPhotos(item.photos).filter(
+    (_photo, index) => item.photos[index]?.state !== 'acknowledged',
+  );
   const uploads = [item, ...item.photos];
 
   return (
@@ -50,7 +52,7 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
         <StatusBadge status={result} />
         <Icon name="chevron-forward" size={18} />
       </Touchable>
-      {photos.length > 0 && <PhotoGrid photos={photos} thumbnailSize={56} />}
+      {unsentPhotos.length > 0 && <PhotoGrid photos={unsentPhotos} thumbnailSize={56} />}
       {item.state === 'acknowledged' && (
         <ProgressBar
           accessibilityLabel={`Upload of ${item.scaffoldRef}`}

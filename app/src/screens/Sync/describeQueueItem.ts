@@ -16,13 +16,22 @@ export function describeQueueItem(item: QueueItem, isSending: boolean): BannerPr
     state === 'acknowledged' &&
     joinPhrases(['Inspection sent', `${sentPhotoCount} of ${formatCount(photos.length, 'photo')}`]);
 
+  const safeResultNote =
+    state !== 'acknowledged' && item.request.result === 'safe'
+      ? 'This Safe result does not count until it is sent.'
+      : undefined;
+
   const rejectionCode = getRejectionCode(item);
   if (rejectionCode) {
-    const message = getErrorMessage({ code: rejectionCode });
+    const message = [getErrorMessage({ code: rejectionCode }), safeResultNote].join(' ').trim();
     return { tone: 'danger', title: partialProgress || 'Not sent', message };
   }
   if (state === 'paused') {
-    return { icon: 'pause-circle', title: joinPhrases(['Paused', 'Subscription needed']) };
+    return {
+      icon: 'pause-circle',
+      title: joinPhrases(['Paused', 'Subscription needed']),
+      message: safeResultNote,
+    };
   }
   const code = [item, ...photos].find(({ failureCode }) => failureCode)?.failureCode;
   return {

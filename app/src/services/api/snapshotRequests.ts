@@ -1,15 +1,14 @@
-import { type Snapshot, snapshotSchema } from '@putlog/domain';
+import type { Snapshot } from '@putlog/domain';
+import { createSnapshotSchema } from '../sync/snapshotRows';
 import type { ApiRequest } from './httpClient';
 
-const conditionalSnapshotSchema = snapshotSchema.nullable();
-
 export const snapshotRequests = {
-  /** The body is null when the snapshot still has `etag`. */
-  getSnapshot(etag: string | null): ApiRequest<Snapshot | null> {
+  /** The body is null when the server's snapshot still has `etag`, that of `previous`. */
+  getSnapshot(previous: Snapshot | null, etag: string | null): ApiRequest<Snapshot | null> {
     return {
       url: '/sync/tags',
       headers: etag === null ? {} : { 'If-None-Match': etag },
-      schema: conditionalSnapshotSchema,
+      schema: createSnapshotSchema(previous).nullable(),
     };
   },
 };

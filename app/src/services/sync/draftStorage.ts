@@ -25,7 +25,7 @@ export type DraftValues = Draft['values'];
 
 const draftFormat = defineRecordFormat(1, storedDraftSchema);
 
-/** Ignores a draft that was saved to the queue just before the app stopped. */
+/** Ignores a draft that has been saved. It is deleted with its queue item. */
 export async function readDraft(
   { store, userId }: UserStorage,
   scaffoldId: string,

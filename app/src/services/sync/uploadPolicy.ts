@@ -21,7 +21,7 @@ export interface Upload {
   photo: QueuedPhoto | null;
 }
 
-export function isAwaitingUpload({ state }: UploadProgress): boolean {
+function isAwaitingUpload({ state }: UploadProgress): boolean {
   return state === 'pending' || state === 'paused';
 }
 

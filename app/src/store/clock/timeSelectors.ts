@@ -13,7 +13,7 @@ import { selectIsClockUnreliable, selectNow } from './clockSlice';
 
 const MAX_FRESH_AGE_MS = 5 * MINUTE_MS;
 
-export function selectReminderHours(state: RootState): number {
+function selectReminderHours(state: RootState): number {
   return selectCompany(state)?.reminderHours ?? DEFAULT_REMINDER_HOURS;
 }
 

@@ -1,36 +1,35 @@
 import { createChecklist } from '@putlog/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { Draft } from '../../services/sync/draftStorage';
+import { createSelector } from '@reduxjs/toolkit';
+import type { Draft, DraftValues } from '../../services/sync/draftStorage';
 import type { RootState } from '../rootReducer';
 
-const getEmptyDraft = weakMapMemoize((scaffoldId: string): Draft => ({
-  scaffoldId,
-  values: {
-    result: null,
-    checklist: createChecklist(false),
-    comments: '',
-    actionTaken: '',
-    furtherAction: '',
-    inspectorJobTitle: '',
-  },
-  photos: [],
-  updatedAt: null,
-}));
+const EMPTY_VALUES: DraftValues = {
+  result: null,
+  checklist: createChecklist(false),
+  comments: '',
+  actionTaken: '',
+  furtherAction: '',
+  inspectorJobTitle: '',
+};
+
+function selectOpenDrafts(state: RootState): Partial<Record<string, Draft>> {
+  return state.drafts.openDrafts;
+}
 
 export function selectOpenDraft(state: RootState, scaffoldId: string): Draft | undefined {
-  return state.drafts.openDrafts[scaffoldId];
+  return state.drafts.savedItems[scaffoldId] ? undefined : selectOpenDrafts(state)[scaffoldId];
 }
 
-export function selectDraft(state: RootState, scaffoldId: string): Draft {
-  return selectOpenDraft(state, scaffoldId) ?? getEmptyDraft(scaffoldId);
-}
+export const selectDraft = createSelector(
+  [selectOpenDrafts, (_state: RootState, scaffoldId: string) => scaffoldId],
+  (drafts, scaffoldId): Draft =>
+    drafts[scaffoldId] ?? { scaffoldId, values: EMPTY_VALUES, photos: [], updatedAt: null },
+);
 
 /** The drafts that the user has edited, newest first. */
-export const selectResumableDrafts = createSelector(
-  [(state: RootState) => state.drafts.openDrafts],
-  (drafts) =>
-    Object.values(drafts)
-      .filter((draft) => draft !== undefined)
-      .filter(({ updatedAt }) => updatedAt !== null)
-      .sort((left, right) => Number(right.updatedAt) - Number(left.updatedAt)),
+export const selectResumableDrafts = createSelector([selectOpenDrafts], (drafts) =>
+  Object.values(drafts)
+    .filter((draft) => draft !== undefined)
+    .filter(({ updatedAt }) => updatedAt !== null)
+    .sort((left, right) => Number(right.updatedAt) - Number(left.updatedAt)),
 );

@@ -100,7 +100,7 @@ export function discardDraft(scaffoldId: string): AsyncAppThunk {
       lockUserStorage(async (storage) => {
         const photos = (await readDraft(storage, scaffoldId))?.photos ?? [];
         await deleteDraft(storage, scaffoldId);
-        dispatch(closeDraft({ scaffoldId }));
+        dispatch(closeDraft(scaffoldId));
         await Promise.all(photos.map(({ id }) => photoFileStore.deleteFile(id)));
       }),
     );

@@ -77,6 +77,21 @@ it('restores ticks, comments and photos after a kill while the camera is open', 
   expect(photoFiles.size).toBe(2);
 });
 
+it('restores a saved inspection with unusual text as a queue item, not as a draft', async () => {
+  await device.fillDraft(scaffold, {
+    comments: ' Geru\u0308st 🏗 <b>=1+1</b> \uD83C ',
+    photoCount: 1,
+  });
+  const item = await saveDraft();
+
+  await device.restartApp();
+
+  expect(device.select(selectQueueItems)).toMatchObject([{ request: item.request }]);
+  expect(device.select(selectResumableDrafts)).toEqual([]);
+  await device.restoreConnection();
+  expect((await getInspections(manager, scaffold))[0].comments).toBe('Gerüst 🏗 <b>=1+1</b> \uFFFD');
+});
+
 it('keeps the form and queues nothing while storage is full', async () => {
   device.services.keyValueStore.isFull = true;
   await device.fillDraft(scaffold, { comments: 'Loose tie' });

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import type { Draft } from '../../services/sync/draftStorage';
 import type { QueueItem } from '../../services/sync/queueItem';
 import { resetUserData } from '../session/sessionSlice';
@@ -6,7 +6,7 @@ import { resetUserData } from '../session/sessionSlice';
 /** Both records are keyed by scaffold id. */
 interface DraftsState {
   openDrafts: Partial<Record<string, Draft>>;
-  /** The item that each closed draft became, which a repeated Save returns. */
+  /** The item that each saved draft became, which a repeated Save returns. */
   savedItems: Partial<Record<string, QueueItem>>;
 }
 
@@ -20,9 +20,15 @@ export const draftsSlice = createSlice({
       state.openDrafts[draft.scaffoldId] = draft;
       state.savedItems[draft.scaffoldId] = undefined;
     },
-    closeDraft(state, { payload }: PayloadAction<{ scaffoldId: string; savedItem?: QueueItem }>) {
-      state.openDrafts[payload.scaffoldId] = undefined;
-      state.savedItems[payload.scaffoldId] = payload.savedItem;
+    markDraftSaved(state, { payload: item }: PayloadAction<QueueItem>) {
+      state.savedItems[item.request.scaffoldId] = item;
+    },
+    // Subscribers are notified in the next frame, so that a form is not drawn empty as it closes.
+    closeDraft: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, { payload: scaffoldId }: PayloadAction<string>) {
+        state.openDrafts[scaffoldId] = undefined;
+      },
     },
   },
   extraReducers: (builder) => {
@@ -30,4 +36,4 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { setDraft, closeDraft } = draftsSlice.actions;
+export const { setDraft, markDraftSaved, closeDraft } = draftsSlice.actions;

@@ -2,7 +2,7 @@ import { getReportedTime, inspectionRequestSchema, MINUTE_MS } from '@putlog/dom
 import { v4 as createUuid } from 'uuid';
 import type { Position } from '../../platform/device';
 import { AppError } from '../../services/failure';
-import { deleteDraft, readDraft, type StoredDraft } from '../../services/sync/draftStorage';
+import { readDraft, type StoredDraft } from '../../services/sync/draftStorage';
 import { INITIAL_UPLOAD_PROGRESS, type QueueItem } from '../../services/sync/queueItem';
 import type { AsyncAppThunk } from '../AppThunk';
 import { tickClock } from '../clock/clockThunks';
@@ -12,9 +12,9 @@ import { selectQueueItems } from '../queue/queueSelectors';
 import type { RootState } from '../rootReducer';
 import { selectScaffoldItem } from '../scaffolds/scaffoldItemSelectors';
 import { selectUser, selectWriteAccess } from '../session/sessionSelectors';
-import { ignoreFailure, lockUserStorage } from '../storageAccess';
+import { lockUserStorage } from '../storageAccess';
 import { selectDraft } from './draftSelectors';
-import { closeDraft } from './draftsSlice';
+import { closeDraft, markDraftSaved } from './draftsSlice';
 
 /** Long enough to walk round a large scaffold after the form has measured the position. */
 const MAX_POSITION_AGE_MS = 30 * MINUTE_MS;
@@ -83,12 +83,13 @@ export function saveInspection(
           photos: stored?.photos ?? [],
         };
         const savedItem = createQueueItem(getState(), draft, isPositionFresh ? position : null);
+        // This one write also ends the stored draft, which is ignored once its id is in the queue.
         await dispatch(persistQueueItem(storage, savedItem));
-        await deleteDraft(storage, scaffoldId).catch(ignoreFailure);
-        dispatch(closeDraft({ scaffoldId, savedItem }));
+        dispatch(markDraftSaved(savedItem));
         return savedItem;
       }),
     );
+    dispatch(closeDraft(scaffoldId));
     void dispatch(processQueue());
     return item;
   };

@@ -1,4 +1,5 @@
 import { getTagPayload, MINUTE_MS } from '@putlog/domain';
+import { createApiClient } from '@putlog/server/test/apiClient';
 import { setUpTestCompany } from '@putlog/server/test/testCompany';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -61,7 +62,14 @@ async function runStep(device, scaffold, { result, photoCount, comments, ...step
   await device.dispatch(syncNow());
 }
 
+/** A long run outlasts the access token of the fixture. */
+async function refreshApiClient(member) {
+  const { body } = await server.post('/auth/refresh', { refreshToken: member.refreshToken });
+  Object.assign(member, createApiClient(server.url, body.accessToken));
+}
+
 async function runSchedule(generatedSteps) {
+  await refreshApiClient(manager);
   const steps = generatedSteps.map((step, index) => ({ ...step, comments: `Step ${index}` }));
   const scaffolds = await createScaffolds(manager, 2);
   const devices = [await createDevice(server, manager), await createDevice(server, inspector)];

@@ -43,10 +43,6 @@ export function selectActiveInspectionId(state: RootState): string | null {
   return state.queue.activeInspectionId;
 }
 
-export function selectIsSyncing(state: RootState): boolean {
-  return selectActiveInspectionId(state) !== null;
-}
-
 export function selectFailedRunCount(state: RootState): number {
   return state.queue.failedRunCount;
 }

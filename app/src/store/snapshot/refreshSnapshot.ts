@@ -9,7 +9,6 @@ import {
   type SnapshotChange,
   updateManifest,
 } from '../../services/sync/snapshotManifest';
-import { shareUnchangedRows } from '../../services/sync/snapshotRows';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
 import { selectUserId } from '../session/sessionSelectors';
@@ -28,10 +27,9 @@ function fetchSnapshot(): AsyncAppThunk<FetchedSnapshot> {
   return async (_dispatch, getState, { httpClient }) => {
     const previous = getState().snapshot;
     const { body, etag, serverTime } = await httpClient.requestResponse(
-      snapshotRequests.getSnapshot(previous.etag),
+      snapshotRequests.getSnapshot(previous.base, previous.etag),
     );
-    const base =
-      body && previous.base ? shareUnchangedRows(previous.base, body) : (body ?? previous.base);
+    const base = body ?? previous.base;
     if (!base)
       throw new AppError('INVALID_RESPONSE', 'unconditional snapshot response has no body');
     return { base, etag: body ? etag : previous.etag, syncedAt: serverTime };

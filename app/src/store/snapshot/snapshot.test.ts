@@ -13,6 +13,7 @@ import {
   selectCompany,
   selectProject,
   selectProjectScaffoldItems,
+  selectRefreshFailure,
   selectScaffold,
   selectScaffoldItem,
   selectScaffoldItems,
@@ -92,6 +93,15 @@ describe('online writes', () => {
     expect(device.getStatus(scaffold)).toBe('unsafe');
   });
 
+  it('keep a dismantled scaffold readable through a restart and the next snapshot', async () => {
+    await device.dispatch(dismantleScaffold(scaffold.id));
+    await device.restartApp();
+
+    await device.dispatch(refreshSnapshot());
+
+    expect(device.getStatus(scaffold)).toBe('dismantled');
+  });
+
   it('release the tag of a dismantled scaffold for a new one, even with full storage', async () => {
     const { projectId, currentTagCode: tagCode } = scaffold;
     device.services.keyValueStore.isFull = true;
@@ -161,6 +171,20 @@ describe('refreshSnapshot', () => {
     await device.dispatch(refreshSnapshot());
     expect(device.select(selectScaffoldItems)).toHaveLength(items.length + 1);
     expect(items).toContain(device.select(selectScaffoldItem, scaffold.id));
+  });
+
+  it('keeps the cache when a changed row of the response is invalid', async () => {
+    await fixtures.recordInspection(server, inspector, scaffold, { result: 'unsafe' });
+    const expectedItems = device.select(selectScaffoldItems);
+    device.interceptRequest = async (_config, forwardRequest) => {
+      const response = await forwardRequest();
+      return { ...response, data: response.data.replaceAll('"unsafe"', '"unknown"') };
+    };
+
+    await device.dispatch(refreshSnapshot());
+
+    expect(device.select(selectRefreshFailure).code).toBe('INVALID_RESPONSE');
+    expect(device.select(selectScaffoldItems)).toEqual(expectedItems);
   });
 
   it('passes its result to another tab', async () => {

@@ -40,14 +40,7 @@ export function loadSnapshot(storage: UserStorage): AsyncAppThunk {
 export function persistChange(storage: UserStorage, rows: ChangedRows): AsyncAppThunk {
   return async (dispatch, getState) => {
     const change = { id: nanoid(), ...rows };
-    const { changes, dismantledScaffolds } = getState().snapshot;
-    const dismantledScaffold = rows.scaffold?.status === 'dismantled' ? rows.scaffold : [];
-    dispatch(
-      updateSnapshotState({
-        changes: [...changes, change],
-        dismantledScaffolds: dismantledScaffolds.concat(dismantledScaffold),
-      }),
-    );
+    dispatch(updateSnapshotState({ changes: [...getState().snapshot.changes, change] }));
     await updateManifest(storage, (manifest) => ({
       ...manifest,
       changes: [...manifest.changes, change],

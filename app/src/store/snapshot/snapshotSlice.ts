@@ -26,10 +26,16 @@ const initialState: SnapshotState = {
   refreshFailure: null,
 };
 
-export const updateSnapshotState = createAction<Partial<SnapshotState>>('snapshot/update');
+export const updateSnapshotState =
+  createAction<Partial<Omit<SnapshotState, 'dismantledScaffolds'>>>('snapshot/update');
 
 /** A plain reducer, because `createSlice` would proxy and deeply freeze every row of `base`. */
 export function reduceSnapshot(state = initialState, action: UnknownAction): SnapshotState {
   if (resetUserData.match(action)) return initialState;
-  return updateSnapshotState.match(action) ? { ...state, ...action.payload } : state;
+  if (!updateSnapshotState.match(action)) return state;
+  const newlyDismantled = (action.payload.changes ?? [])
+    .flatMap(({ scaffold }) => (scaffold?.status === 'dismantled' ? scaffold : []))
+    .filter((scaffold) => !state.dismantledScaffolds.some(({ id }) => id === scaffold.id));
+  const dismantledScaffolds = [...state.dismantledScaffolds, ...newlyDismantled];
+  return { ...state, ...action.payload, dismantledScaffolds };
 }
