@@ -54,13 +54,15 @@ export async function getInspections(
   inspectionIds: string[],
 ): Promise<Inspection[]> {
   const rows = await getInspectionsQuery(database).execute({ companyId, inspectionIds });
-  return rows.map(({ inspection }) => ({
-    ...inspection,
-    photos: inspection.photos.map(([id, takenAt, fileKey, thumbnailKey]) => ({
-      id,
-      takenAt,
-      url: signPhotoUrl(settings.jwtSecret, fileKey),
-      thumbnailUrl: signPhotoUrl(settings.jwtSecret, thumbnailKey),
-    })),
-  }));
+  // Assigns in place: extending a spread copy is several times slower for a page of history.
+  return rows.map(({ inspection }) =>
+    Object.assign(inspection, {
+      photos: inspection.photos.map(([id, takenAt, fileKey, thumbnailKey]) => ({
+        id,
+        takenAt,
+        url: signPhotoUrl(settings.jwtSecret, fileKey),
+        thumbnailUrl: signPhotoUrl(settings.jwtSecret, thumbnailKey),
+      })),
+    }),
+  );
 }
