@@ -38,7 +38,7 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
   },
 };
 
-export interface NotificationDescription {
+interface NotificationDescription {
   tone: NotificationWording['tone'];
   title: string;
   detail: string;

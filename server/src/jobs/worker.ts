@@ -7,6 +7,12 @@ import { renderEmail } from '../modules/email/renderEmail';
 import { HOURLY_TASK, runHourlyJob } from './runHourlyJob';
 
 const CONCURRENT_JOB_COUNT = 3;
+const LOG_METHOD_BY_LEVEL = {
+  error: 'error',
+  warning: 'warn',
+  info: 'info',
+  debug: 'debug',
+} as const;
 
 /** Options for graphile-worker's `run` and `runOnce`. Without a mailer, emails are discarded. */
 export function createWorkerOptions(dependencies: ServerDependencies): RunnerOptions {
@@ -16,7 +22,7 @@ export function createWorkerOptions(dependencies: ServerDependencies): RunnerOpt
     noHandleSignals: true,
     // The metadata is omitted: it holds job payloads, which contain invite and reset links.
     logger: new Logger(() => (level, message) => {
-      logger[level === 'warning' ? 'warn' : level](message);
+      logger[LOG_METHOD_BY_LEVEL[level]](message);
     }),
     taskList: {
       [HOURLY_TASK]: () => runHourlyJob(dependencies),

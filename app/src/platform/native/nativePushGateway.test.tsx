@@ -3,8 +3,8 @@ import { AppRegistry, DeviceEventEmitter, Platform, TurboModuleRegistry } from '
 // The library reads the platform as it loads. Its own validation runs, over a fake native module.
 jest.replaceProperty(Platform, 'OS', 'android');
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
-const { default: notifyKit, AlarmType, EventType } = require('react-native-notify-kit');
-const { createNativePushGateway } = require('./createNativePushGateway');
+const { default: notifyKit, AlarmType, EventType } = jest.requireActual('react-native-notify-kit');
+const { createNativePushGateway } = jest.requireActual('./createNativePushGateway');
 
 const NOTIFICATION = { id: '1', title: '<b>S-01', body: 'Smith & Sons', path: '/scaffolds/1' };
 const PRESS_EVENT = {

@@ -1,7 +1,7 @@
 import { formatNumber } from '@putlog/domain';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import type { HeaderAction } from '../../components/layout/headerProps';
 import { ListScreen } from '../../components/layout/ListScreen';
+import type { HeaderAction } from '../../components/layout/headerProps';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { Button } from '../../components/ui/Button';

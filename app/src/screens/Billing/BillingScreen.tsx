@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
-import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
 import { Screen } from '../../components/layout/Screen';
+import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -16,8 +16,8 @@ import {
   useAppSelector,
 } from '../../store';
 import { CheckoutAction } from './CheckoutAction';
-import { describeSubscription } from './describeSubscription';
 import { SubscriptionCard } from './SubscriptionCard';
+import { describeSubscription } from './describeSubscription';
 
 /** The payment's webhook can arrive after the user has returned from the checkout. */
 const PAYMENT_POLLING_INTERVAL_MS = 5000;

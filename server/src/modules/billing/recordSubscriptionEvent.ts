@@ -5,7 +5,7 @@ import { companies } from '../../database/schema/accounts';
 import { subscriptionEvents } from '../../database/schema/billing';
 import { ApiError } from '../../http/ApiError';
 
-export type SubscriptionEvent = typeof subscriptionEvents.$inferInsert;
+type SubscriptionEvent = typeof subscriptionEvents.$inferInsert;
 
 interface Subscription {
   subState?: SubscriptionState;
