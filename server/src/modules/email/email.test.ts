@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { startSmtpServer } from '../../../test/smtpServer';
 import { setUpTestServer } from '../../../test/testServer';
 import { createSmtpMailer } from '../../adapters/smtpMailer';
@@ -9,6 +9,7 @@ import { createWorkerOptions, startWorker } from '../../jobs/worker';
 import { createLogger } from '../../logger';
 import { enqueueEmail } from './enqueueEmail';
 
+const POLLING_OPTIONS = { timeout: 15_000 };
 const CONTENT = { subject: 'Subject', heading: 'Heading', paragraphs: ['Paragraph'] };
 
 const server = setUpTestServer({ logger: createLogger('silent') });
@@ -31,8 +32,13 @@ function runQueuedJobs(overrides = {}) {
   return runOnce(createWorkerOptions({ ...server, mailer, ...overrides }));
 }
 
-async function listJobs() {
-  return (await server.database.$client.query('select * from graphile_worker.jobs')).rows;
+/** Polls, because `runOnce` resolves before graphile-worker has stored the last job's outcome. */
+function waitForJobs(expectedJobs) {
+  return vi.waitFor(async () => {
+    const { rows } = await server.database.$client.query('select * from graphile_worker.jobs');
+    expect(rows).toMatchObject(expectedJobs);
+    return rows;
+  }, POLLING_OPTIONS);
 }
 
 test("sends HTML and plain text over SMTP, with users' text left as text", async () => {
@@ -69,8 +75,7 @@ test('retries a refused email and delivers it once', async () => {
   await enqueueTestEmail();
   await runQueuedJobs();
   expect(smtpServer.messages).toEqual([]);
-  const [job] = await listJobs();
-  expect(job.last_error).toContain('451');
+  const [job] = await waitForJobs([{ last_error: expect.stringContaining('451') }]);
 
   smtpServer.isRefusing = false;
   await server.database.$client.query(
@@ -79,7 +84,7 @@ test('retries a refused email and delivers it once', async () => {
   );
   await runQueuedJobs();
   expect(smtpServer.messages).toHaveLength(1);
-  expect(await listJobs()).toEqual([]);
+  await waitForJobs([]);
 });
 
 test('enqueues nothing when the transaction rolls back', async () => {
@@ -88,13 +93,13 @@ test('enqueues nothing when the transaction rolls back', async () => {
     throw new Error('rollback');
   });
   await expect(operation).rejects.toThrow('rollback');
-  expect(await listJobs()).toEqual([]);
+  await waitForJobs([]);
 });
 
 test('discards emails when no mailer is configured', async () => {
   await enqueueTestEmail();
   await runQueuedJobs({ mailer: null });
-  expect(await listJobs()).toEqual([]);
+  await waitForJobs([]);
 });
 
 test('a started worker sends queued emails and runs the hourly job that it missed', async () => {
@@ -105,10 +110,8 @@ test('a started worker sends queued emails and runs the hourly job that it misse
   await enqueueTestEmail();
   const worker = await startWorker({ ...server, mailer });
   try {
-    await expect.poll(() => smtpServer.messages.length, { timeout: 15_000 }).toBe(1);
-    await expect
-      .poll(() => getLastHourlyJobRun(server.database), { timeout: 15_000 })
-      .not.toBeNull();
+    await expect.poll(() => smtpServer.messages.length, POLLING_OPTIONS).toBe(1);
+    await expect.poll(() => getLastHourlyJobRun(server.database), POLLING_OPTIONS).not.toBeNull();
   } finally {
     await worker.stop();
   }
