@@ -40,6 +40,8 @@ export async function registerApi(
     encodings: ['br', 'gzip'],
     brotliOptions: BROTLI_OPTIONS,
     globalDecompression: false,
+    // Up to this size, a stream pipeline costs more than the compression itself.
+    syncThreshold: 64 * 1024,
   });
   await server.register(fastifyCookie, {
     parseOptions: { secure: dependencies.settings.publicUrl.startsWith('https:') },
