@@ -52,6 +52,29 @@ test("another company's tag is not recognised", async ({ page, server, manager, 
   await expect(page.getByText('Tag not recognised')).toBeVisible();
 });
 
+test('the Torch button switches the light of a camera that has one', async ({
+  page,
+  manager,
+  camera,
+}) => {
+  await camera.showQrCodes();
+  await signIn(page, manager);
+  // Chromium's fake camera has no torch.
+  const torchStates = await page.evaluateHandle(() => {
+    const states = [];
+    MediaStreamTrack.prototype.getCapabilities = () => ({ torch: true });
+    MediaStreamTrack.prototype.applyConstraints = async ({ advanced }) =>
+      states.push(advanced[0].torch);
+    return states;
+  });
+
+  await getControl(page, 'Scan').click();
+  await getControl(page, 'Torch').click();
+  await getControl(page, 'Torch off').click();
+
+  await expect.poll(() => torchStates.jsonValue()).toEqual([false, true, false]);
+});
+
 test('an absent, failing or never ready camera leads to manual entry with the reason', async ({
   page,
   manager,

@@ -1,3 +1,5 @@
+import { flushSync } from 'react-dom';
+
 const POLL_INTERVAL_MS = 50;
 const WAIT_TIMEOUT_MS = 20_000;
 
@@ -20,7 +22,7 @@ export function navigateToPath(path: string): void {
 }
 
 export function closeOpenSheet(): void {
-  document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+  flushSync(() => document.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' })));
 }
 
 async function fillInput(selector: string, text: string): Promise<HTMLInputElement | null> {

@@ -24,7 +24,6 @@ const PREVIEW_STYLE = {
   width: '100%',
   height: '100%',
   objectFit: 'cover',
-  filter: 'blur(3px) brightness(0.7)',
 } as const;
 
 /** The services of the app in the console's phone frame, which the console controls. */
