@@ -7,7 +7,7 @@ import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
-test('downloads the 12 photos of a project as a zip of 12 files @responsive', async ({
+test('downloads the 12 photos of a project as a zip of 12 files', async ({
   page,
   server,
   manager,
