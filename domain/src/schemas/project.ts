@@ -25,7 +25,7 @@ export const projectSchema = z.object({
   lng: z.number().nullable(),
   intervalDays: z.int(),
   archived: z.boolean(),
-  /** The inspectors who receive this project's notifications; with none active, all do. */
+  /** The chosen users who are still active inspectors. With none, every inspector is notified. */
   inspectorIds: z.array(z.string()),
 });
 export type Project = z.infer<typeof projectSchema>;

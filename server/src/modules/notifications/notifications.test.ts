@@ -114,6 +114,19 @@ describe('the hourly job', () => {
     expect(await listKinds(foreignManager)).toEqual([]);
   });
 
+  test("notifies all inspectors once the project's only inspector is a manager", async () => {
+    const manager = await signUpCompany(server);
+    const { user } = await addMember(server, manager);
+    const otherInspector = await addMember(server, manager);
+    const { id: projectId } = await createProject(manager, { inspectorIds: [user.id] });
+    await createDueScaffold(manager, 1, { projectId });
+
+    await manager.patch(`/members/${user.id}`, { role: 'manager' });
+    await runHourlyJob(server);
+
+    expect(await listKinds(otherInspector)).toEqual(['upcoming']);
+  });
+
   test('sends each user one email per run, with the most urgent scaffolds first', async () => {
     const manager = await signUpCompany(server, { timeZone: 'Asia/Tokyo' });
     const { id: projectId } = await createProject(manager, { name: 'Mill <b>Lane' });

@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import { isActiveInspector } from '../users/isActiveInspector';
 
 /**
  * Selects `(project_id, user_id)` for each project in the subquery `projectIds`: the active
@@ -15,6 +16,7 @@ export function selectProjectRecipients(projectIds: SQL): SQL {
       join users on users.company_id = projects.company_id and users.active
       left join project_inspectors as assignment
         on assignment.project_id = projects.id and assignment.user_id = users.id
+          and ${isActiveInspector}
       where projects.id in (${projectIds})
     ) as member
     where role = 'manager' or is_assigned or assignment_count = 0`;

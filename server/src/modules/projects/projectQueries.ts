@@ -6,6 +6,7 @@ import { projects } from '../../database/schema/projects';
 import type { Actor } from '../../http/access';
 import { getNaturallySortedPage } from '../../http/naturalPagination';
 import { requireFound } from '../../http/requireFound';
+import { isActiveInspector } from '../users/isActiveInspector';
 
 const { companyId, createdAt, updatedAt, ...storedColumns } = getTableColumns(projects);
 
@@ -13,7 +14,8 @@ const { companyId, createdAt, updatedAt, ...storedColumns } = getTableColumns(pr
 export const PROJECT_COLUMNS = {
   ...storedColumns,
   inspectorIds: sql<string[]>`to_json(array(
-    select user_id from project_inspectors where project_id = projects.id order by user_id))`,
+    select user_id from project_inspectors join users on users.id = user_id
+    where project_id = projects.id and ${isActiveInspector} order by user_id))`,
 };
 
 export async function getProject(

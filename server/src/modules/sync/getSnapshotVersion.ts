@@ -3,6 +3,7 @@ import type { QueryExecutor } from '../../database/connection';
 import { defineQuery, getOnlyRow } from '../../database/queries';
 import type { Actor } from '../../http/access';
 import { isScaffoldInService } from '../scaffolds/scaffoldQueries';
+import { isActiveInspector } from '../users/isActiveInspector';
 
 /** `xmin` is PostgreSQL's row version: the transaction that last wrote the row. */
 function sumRowHashes(source: SQL): SQL {
@@ -18,6 +19,9 @@ const getVersionQuery = defineQuery((executor) => {
     sql`scaffolds where company_id = ${companyId} and ${isScaffoldInService}`,
     sql`tags where company_id = ${companyId}`,
   ].map(sumRowHashes);
+  // `inspectorIds` depends on which users are active inspectors, and on none of their other fields.
+  checksums.push(sql`(select sum(uuid_hash_extended(id, 0)) from users
+    where company_id = ${companyId} and ${isActiveInspector})`);
   return executor
     .select({ version: sql<string>`version` })
     .from(sql`md5(row${checksums}::text) as version`)

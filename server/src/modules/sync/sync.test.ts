@@ -1,6 +1,7 @@
 import { snapshotSchema } from '@putlog/domain';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
+import { addMember } from '../../../test/accounts';
 import {
   createProject,
   createScaffold,
@@ -142,6 +143,25 @@ describe("the snapshot's ETag", () => {
     await applyChange(scaffold);
     expect((await revalidateSnapshot(etag)).status).toBe(200);
   });
+
+  it.each([{ active: false }, { role: 'manager' }])(
+    'changes with inspectorIds when a chosen inspector becomes %j, and back',
+    async (changes) => {
+      const { user } = await addMember(server, manager);
+      const project = await createProject(manager, { inspectorIds: [user.id] });
+
+      for (const [memberChanges, inspectorIds] of [
+        [changes, []],
+        [{ active: true, role: 'inspector' }, [user.id]],
+      ]) {
+        const etag = await getEtag();
+        await manager.patch(`/members/${user.id}`, memberChanges);
+        const { status, body } = await revalidateSnapshot(etag);
+        expect(status).toBe(200);
+        expect(body.projects).toContainEqual({ ...project, inspectorIds });
+      }
+    },
+  );
 
   it('changes when an earlier write commits after a later one', async () => {
     const { id } = await createScaffold(manager);
