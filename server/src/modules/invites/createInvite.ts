@@ -7,8 +7,8 @@ import {
   type Invite,
   type InviteLookup,
 } from '@putlog/domain';
-import { eq } from 'drizzle-orm';
-import { runInTransaction } from '../../database/connection';
+import { and, eq } from 'drizzle-orm';
+import { runInTransaction, type Transaction } from '../../database/connection';
 import { getOnlyRow } from '../../database/queries';
 import { invites, users } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
@@ -46,6 +46,14 @@ function describeExistingAccount(
     : 'This person already has an account. Reactivate them in the list of members';
 }
 
+/** A deactivation or demotion can commit while the request waits for the company's lock. */
+async function assertActiveManager(transaction: Transaction, userId: string): Promise<void> {
+  const condition = and(eq(users.id, userId), eq(users.role, 'manager'), eq(users.active, true));
+  if ((await transaction.$count(users, condition)) === 0) {
+    throw new ApiError('MANAGER_ROLE_REQUIRED', `user ${userId} is not an active manager`);
+  }
+}
+
 /** Invites `email`, or renews its open invite, whose link stays the same. Emails the link. */
 export function createInvite(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'settings'>,
@@ -55,6 +63,7 @@ export function createInvite(
   const { database, clock, settings } = dependencies;
   return runInTransaction(database, async (transaction) => {
     await lockCompany(transaction, companyId);
+    await assertActiveManager(transaction, userId);
     const [openInvite] = await transaction
       .select({ id: invites.id })
       .from(invites)

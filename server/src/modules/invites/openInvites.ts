@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
-import type { Invite } from '@putlog/domain';
+import { type Invite, toTimestamp } from '@putlog/domain';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/connection';
 import { invites } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { hashToken } from '../auth/opaqueToken';
@@ -13,6 +14,18 @@ export function matchOpenInvites(companyId: string, condition?: SQL): SQL | unde
     isNull(invites.revokedAt),
     condition,
   );
+}
+
+export async function revokeOpenInvites(
+  executor: QueryExecutor,
+  companyId: string,
+  condition: SQL,
+  now: Date,
+): Promise<void> {
+  await executor
+    .update(invites)
+    .set({ revokedAt: toTimestamp(now) })
+    .where(matchOpenInvites(companyId, condition));
 }
 
 /**

@@ -1,11 +1,10 @@
-import { toTimestamp } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { matchTenantRow } from '../../database/queries';
 import { invites } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { requireFound } from '../../http/requireFound';
-import { matchOpenInvites } from './openInvites';
+import { revokeOpenInvites } from './openInvites';
 
 /** A repeat succeeds. An accepted invite is refused, because its member keeps their access. */
 export async function revokeInvite(
@@ -13,10 +12,7 @@ export async function revokeInvite(
   companyId: string,
   inviteId: string,
 ): Promise<void> {
-  await database
-    .update(invites)
-    .set({ revokedAt: toTimestamp(clock.now()) })
-    .where(matchOpenInvites(companyId, eq(invites.id, inviteId)));
+  await revokeOpenInvites(database, companyId, eq(invites.id, inviteId), clock.now());
 
   const [invite] = await database
     .select({ acceptedAt: invites.acceptedAt })

@@ -1,7 +1,13 @@
 import { DAY_MS, DEFAULT_NOTIFICATION_PREFERENCES } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addMember, signUpCompany, TEST_PASSWORD } from '../../../test/accounts';
+import {
+  addMember,
+  createEmailAddress,
+  getLinkToken,
+  signUpCompany,
+  TEST_PASSWORD,
+} from '../../../test/accounts';
 import { forceRace } from '../../../test/races';
 import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
@@ -13,6 +19,9 @@ let inspector;
 
 const updateMember = (actor, { user }, changes) =>
   actor.patch(`/members/${user.id}`, changes).then(getOutcome);
+
+const inviteManager = (inviter) =>
+  inviter.post('/invites', { email: createEmailAddress(), role: 'manager' });
 
 beforeEach(async () => {
   manager = await signUpCompany(server);
@@ -49,6 +58,41 @@ describe('PATCH /members/:id', () => {
     await updateMember(manager, inspector, { active: true });
     expect(await refreshSession()).toBe('401 REFRESH_TOKEN_INVALID');
     expect(await signIn()).toBe('200');
+  });
+
+  it.each([
+    [{ role: 'inspector' }, '410 LINK_REVOKED'],
+    [{ active: false }, '410 LINK_REVOKED'],
+    [{ role: 'manager', active: true }, '200'],
+  ])("after %j, answers a manager's open invite with %s", async (changes, expectedOutcome) => {
+    const lookUpInvite = ({ body }) =>
+      server.post('/auth/invite/lookup', { token: getLinkToken(body.inviteUrl) }).then(getOutcome);
+    const inviter = await addMember(server, manager, { role: 'manager' });
+    const invite = await inviteManager(inviter);
+    const unrelatedInvite = await inviteManager(manager);
+
+    await updateMember(manager, inviter, changes);
+
+    expect(await lookUpInvite(invite)).toBe(expectedOutcome);
+    expect(await lookUpInvite(unrelatedInvite)).toBe('200');
+  });
+
+  it("refuses an invite that overlaps with its sender's deactivation", async () => {
+    const inviter = await addMember(server, manager, { role: 'manager' });
+
+    const outcomes = await forceRace(
+      server,
+      { table: 'companies', id: manager.user.companyId },
+      async (waitUntilBlocked) => {
+        const deactivation = updateMember(manager, inviter, { active: false });
+        await waitUntilBlocked(1);
+        const invitation = inviteManager(inviter).then(getOutcome);
+        await waitUntilBlocked(2);
+        return [deactivation, invitation];
+      },
+    );
+
+    expect(outcomes).toEqual(['200', '403 MANAGER_ROLE_REQUIRED']);
   });
 
   it('refuses to demote or deactivate the last active manager', async () => {

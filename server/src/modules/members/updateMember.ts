@@ -1,18 +1,19 @@
 import type { Member, UpdateMemberRequest } from '@putlog/domain';
 import { and, eq } from 'drizzle-orm';
 import { runInTransaction } from '../../database/connection';
-import { users } from '../../database/schema/accounts';
+import { invites, users } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { assertWriteAccess, type Actor } from '../../http/access';
 import { requireFound } from '../../http/requireFound';
 import { revokeUserSessions } from '../auth/sessions';
 import { lockCompany } from '../companies/lockCompany';
+import { revokeOpenInvites } from '../invites/openInvites';
 import { MEMBER_COLUMNS } from '../users/columns';
 
 /** A read-only company can still deactivate a member. One active manager always remains. */
 export async function updateMember(
-  { database }: Pick<ServerDependencies, 'database'>,
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   actor: Actor,
   memberId: string,
   { role, active }: UpdateMemberRequest,
@@ -38,6 +39,11 @@ export async function updateMember(
       throw new ApiError('LAST_MANAGER', `member ${memberId} is the last active manager`);
     }
     if (!member.active) await revokeUserSessions(transaction, memberId);
+    // A former manager could otherwise regain access by accepting an invite of their own.
+    if (!member.active || member.role !== 'manager') {
+      const isSentByMember = eq(invites.inviterId, memberId);
+      await revokeOpenInvites(transaction, actor.companyId, isSentByMember, clock.now());
+    }
     return member;
   });
 }
