@@ -36,6 +36,24 @@ describe('resolveInspectionTime', () => {
       NOW,
       true,
     ],
+    [
+      'keeps the time when sentAt is 5 minutes from receivedAt',
+      { inspectedAt: NOW - HOUR_MS, sentAt: toTimestamp(NOW - 5 * MINUTE_MS) },
+      NOW - HOUR_MS,
+      false,
+    ],
+    [
+      'moves a Safe to lastServerTime when sentAt is further ahead',
+      { inspectedAt: NOW - HOUR_MS, sentAt: toTimestamp(NOW + 5 * MINUTE_MS + 1) },
+      SYNCED_AT,
+      true,
+    ],
+    [
+      'moves an Unsafe to receivedAt when sentAt is further behind',
+      { result: 'unsafe', inspectedAt: SYNCED_AT, sentAt: toTimestamp(NOW - 5 * MINUTE_MS - 1) },
+      NOW,
+      true,
+    ],
   ])('%s', (_name, { inspectedAt = NOW, ...fields }, expectedTime, isTimeAdjusted) => {
     const request = {
       result: 'safe',

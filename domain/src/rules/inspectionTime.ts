@@ -26,12 +26,16 @@ export function getReportedTime(
  * earliest possible time and other results the latest, so that doubt never yields Safe.
  */
 export function resolveInspectionTime(
-  request: ReportedTime & Pick<InspectionRequest, 'result'>,
+  request: ReportedTime & Pick<InspectionRequest, 'result' | 'sentAt'>,
   receivedAt: number,
   scaffoldCreatedAt: number,
 ): { inspectedAt: string; isTimeAdjusted: boolean } {
   const reportedAt = Date.parse(request.inspectedAt);
-  const isTimeAdjusted = request.isClockUnreliable || reportedAt > receivedAt + CLOCK_TOLERANCE_MS;
+  const clockErrorMs = request.sentAt ? Math.abs(Date.parse(request.sentAt) - receivedAt) : 0;
+  const isTimeAdjusted =
+    request.isClockUnreliable ||
+    clockErrorMs > CLOCK_TOLERANCE_MS ||
+    reportedAt > receivedAt + CLOCK_TOLERANCE_MS;
   const earliestTime = request.lastServerTime
     ? Date.parse(request.lastServerTime)
     : scaffoldCreatedAt;

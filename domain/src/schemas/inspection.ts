@@ -30,6 +30,8 @@ export const inspectionRequestSchema = inspectionFormSchema.extend({
   inspectedAt: requestTimestampSchema,
   lastServerTime: requestTimestampSchema.nullish(),
   isClockUnreliable: z.boolean().default(false),
+  /** The time of this attempt, by the clock that gave `inspectedAt`. A repeat may change it. */
+  sentAt: requestTimestampSchema.nullish(),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
   photoIds: z

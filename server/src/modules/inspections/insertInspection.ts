@@ -13,10 +13,13 @@ import { ApiError } from '../../http/ApiError';
 
 export type InspectionRow = typeof inspections.$inferSelect;
 
-/** Ignores field order and absent fields, so that a new optional field keeps old hashes valid. */
+/**
+ * Ignores field order and absent fields, so that a new optional field keeps old hashes valid, and
+ * `sentAt`, which differs between attempts.
+ */
 export function hashInspectionRequest(request: InspectionRequest): string {
   const fields = Object.entries<unknown>(request)
-    .filter(([, value]) => value !== null && value !== undefined)
+    .filter(([name, value]) => name !== 'sentAt' && value !== null && value !== undefined)
     .sort(([left], [right]) => compareCodeUnits(left, right));
   return hash('sha256', JSON.stringify(fields), 'base64url');
 }

@@ -123,6 +123,21 @@ describe('recording an inspection', () => {
 });
 
 describe('a repeated id', () => {
+  it('succeeds with another sentAt, and keeps the time resolved on the first receipt', async () => {
+    const scaffold = await createScaffold(manager);
+    const lastServerTime = '2027-01-04T08:00:00.000Z';
+    const request = createInspectionRequest(server, scaffold, { lastServerTime });
+    const sendRequest = (sentAt) =>
+      inspector.post('/inspections', { ...request, sentAt }).then(getOutcome);
+
+    expect(await sendRequest('2027-01-04T10:00:00Z')).toBe('201');
+    expect(await sendRequest('2027-01-04T09:00:00Z')).toBe('200');
+    expect(await sendRequest(undefined)).toBe('200');
+    expect(await selectInspections(scaffold)).toMatchObject([
+      { inspectedAt: lastServerTime, isTimeAdjusted: true },
+    ]);
+  });
+
   it('stores one inspection and sends one alert for 10 identical requests at once', async () => {
     const scaffold = await createScaffold(manager);
     const request = createInspectionRequest(server, scaffold, { result: 'unsafe' });
