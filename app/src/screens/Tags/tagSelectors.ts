@@ -23,7 +23,12 @@ export const selectMatchingTags = createSelector(
   [selectSortedTags, selectMatchingScaffoldItems, (_state: RootState, query: string) => query],
   (tags, scaffoldItems, query) => {
     const codeFragment = normalizeTagCode(query);
-    const scaffoldIds = new Set<string | null>(scaffoldItems.map(({ scaffold }) => scaffold.id));
+    // A match on a scaffold's current code must not list its retired tags too.
+    const scaffoldIds = new Set<string | null>(
+      scaffoldItems
+        .filter(({ scaffold }) => !scaffold.currentTagCode?.includes(codeFragment))
+        .map(({ scaffold }) => scaffold.id),
+    );
     const all = tags.filter(
       ({ code, scaffoldId }) => code.includes(codeFragment) || scaffoldIds.has(scaffoldId),
     );
