@@ -2,8 +2,15 @@ import { existsSync } from 'node:fs';
 import * as z from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const LOOPBACK_HOSTNAME_PATTERN = /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true, error: 'must be an http(s) URL' });
+
+/** The web app needs locks, the camera and a service worker, which need a secure context. */
+function isSecureOrigin(url: string): boolean {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || LOOPBACK_HOSTNAME_PATTERN.test(hostname);
+}
 
 const configSchema = z
   .object({
@@ -13,6 +20,7 @@ const configSchema = z
       .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
     PUBLIC_URL: httpUrlSchema
       .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+      .refine(isSecureOrigin, 'must use https, unless its host is localhost or a loopback address')
       .transform((url) => new URL(url).origin),
     PHOTO_DIRECTORY: z.string(),
     HOST: z.string().default('127.0.0.1'),

@@ -192,3 +192,16 @@ describe('web app', () => {
     expect(headers.get('referrer-policy')).toBe('no-referrer');
   });
 });
+
+describe('web app on an HTTPS origin', () => {
+  const httpsServer = setUpTestServer({
+    settings: { webDirectory, publicUrl: 'https://putlog.example.com' },
+  });
+
+  it('sends HSTS, and lets a page opened over HTTP load the script that asks for HTTPS', async () => {
+    const { headers } = await fetch(httpsServer.url);
+
+    expect(headers.get('strict-transport-security')).toContain('max-age');
+    expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
+  });
+});

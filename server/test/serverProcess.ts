@@ -19,7 +19,7 @@ export async function createServerEnvironment() {
     variables: {
       DATABASE_URL: database.url,
       JWT_SECRET: randomBytes(32).toString('hex'),
-      PUBLIC_URL: 'http://putlog.example.com',
+      PUBLIC_URL: 'http://localhost',
       PHOTO_DIRECTORY: photoDirectory,
     },
     remove: () => Promise.all([database.drop(), rm(photoDirectory, { recursive: true })]),

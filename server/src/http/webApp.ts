@@ -23,7 +23,8 @@ export async function registerWebApp(
         // Queued photos are shown and read through object URLs.
         imgSrc: ["'self'", 'blob:', 'data:'],
         connectSrc: ["'self'", 'blob:'],
-        upgradeInsecureRequests: isHttps ? [] : null,
+        // A page opened over HTTP must load the script that asks for HTTPS.
+        upgradeInsecureRequests: null,
       },
     },
     strictTransportSecurity: isHttps,
