@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter/wght.css';
-
 @font-face {
   font-family: Ionicons;
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
@@ -47,4 +45,9 @@ body {
 :focus-visible {
   outline: 3px solid #4d82f3;
   outline-offset: -2px;
+}
+
+/* The white line separates the outline from a blue fill. */
+:is(a, button, [role='radio']):focus-visible {
+  box-shadow: inset 0 0 0 4px #fff;
 }

@@ -1,3 +1,4 @@
+import '@fontsource-variable/inter/wght.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import type { PlatformServices } from '../src/platform/PlatformServices';

@@ -6,12 +6,11 @@ import { build } from 'esbuild';
 
 /** Runs the platform adapters in an otherwise empty page. */
 export const test = baseTest.extend({
-  adapterEntryPath: [path.join(import.meta.dirname, 'adapterEntry.ts'), { scope: 'worker' }],
-
   adapterScript: [
-    async ({ adapterEntryPath }, use) => {
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, use) => {
       const { outputFiles } = await build({
-        entryPoints: [adapterEntryPath],
+        entryPoints: [path.join(import.meta.dirname, 'adapterEntry.ts')],
         bundle: true,
         write: false,
       });

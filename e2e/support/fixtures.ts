@@ -2,8 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
-import createTemplateDatabase from '@putlog/server/test/globalSetup';
 import { signUpCompany } from '@putlog/server/test/accounts';
+import createTemplateDatabase from '@putlog/server/test/globalSetup';
 import { startAppServer } from './startAppServer';
 import { writeQrVideo } from './writeQrVideo';
 

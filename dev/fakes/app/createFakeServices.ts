@@ -1,20 +1,17 @@
 import axios from 'axios';
 import type { PlatformServices } from '../../../app/src/platform/PlatformServices';
-import { FakeDateInput } from './FakeDateInput';
 import { createFakeNetworkAdapter } from './createFakeNetworkAdapter';
 import {
   createFakeConnectivity,
   createFakeDeviceClock,
   createFakeHaptics,
-  createFakeLinkHandler,
   createFakeLocationProvider,
   type FakeConnectivity,
   type FakeDeviceClock,
   type FakeHaptics,
-  type FakeLinkHandler,
   type FakeLocationProvider,
 } from './device';
-import { createFakeFileDownloader, type FakeFileDownloader } from './fileDownloader';
+import { FakeDateInput } from './FakeDateInput';
 import { createFakeInstanceCoordinator, type FakeInstanceCoordinator } from './instanceCoordinator';
 import { createFakePhotoCapture, type FakePhotoCapture } from './photoCapture';
 import { createFakePushGateway, type FakePushGateway } from './pushGateway';
@@ -34,11 +31,9 @@ export interface FakeServices extends PlatformServices {
   keyValueStore: FakeKeyValueStore;
   locationProvider: FakeLocationProvider;
   connectivity: FakeConnectivity;
-  fileDownloader: FakeFileDownloader;
   pushGateway: FakePushGateway;
   deviceClock: FakeDeviceClock;
   haptics: FakeHaptics;
-  linkHandler: FakeLinkHandler;
   instanceCoordinator: FakeInstanceCoordinator;
 }
 
@@ -66,10 +61,14 @@ export function createFakeServices(
     keyValueStore: createFakeKeyValueStore(),
     tokenStore: createFakeTokenStore(),
     locationProvider: createFakeLocationProvider(deviceClock),
-    fileDownloader: createFakeFileDownloader(),
+    fileDownloader: { downloadFile: () => Promise.resolve({ outcome: 'cancelled' }) },
     pushGateway: createFakePushGateway(),
     haptics: createFakeHaptics(),
-    linkHandler: createFakeLinkHandler(),
+    linkHandler: {
+      shareUrl: () => Promise.resolve('cancelled'),
+      openUrl: () => Promise.resolve(),
+      openSystemSettings: null,
+    },
     instanceCoordinator: createFakeInstanceCoordinator(),
     ...overrides,
     httpAdapter: createFakeNetworkAdapter(httpAdapter, connectivity),

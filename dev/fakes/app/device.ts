@@ -3,7 +3,6 @@ import type {
   Connectivity,
   DeviceClock,
   Haptics,
-  LinkHandler,
   LocationProvider,
   LocationResult,
 } from '../../../app/src/platform/device';
@@ -53,17 +52,15 @@ export function createFakeDeviceClock(): FakeDeviceClock {
 export interface FakeLocationProvider extends LocationProvider {
   /** With `pending`, a request never settles. */
   status: LocationResult['status'] | 'pending';
-  positionAgeMs: number;
 }
 
 export function createFakeLocationProvider(deviceClock: DeviceClock): FakeLocationProvider {
   const provider: FakeLocationProvider = {
     status: 'found',
-    positionAgeMs: 0,
     getCurrentPosition: () =>
       new Promise((resolve) => {
-        const { status, positionAgeMs } = provider;
-        const measuredAt = deviceClock.getTime() - positionAgeMs;
+        const { status } = provider;
+        const measuredAt = deviceClock.getTime();
         const position = { lat: 53.79391, lng: -1.53872, accuracyMetres: 8, measuredAt };
         if (status !== 'pending') resolve(status === 'found' ? { status, position } : { status });
       }),
@@ -82,26 +79,4 @@ export function createFakeHaptics(): FakeHaptics {
     signalSuccess: () => signals.push('success'),
     signalError: () => signals.push('error'),
   };
-}
-
-export interface FakeLinkHandler extends LinkHandler {
-  readonly sharedUrls: string[];
-  readonly openedUrls: string[];
-}
-
-export function createFakeLinkHandler(): FakeLinkHandler {
-  const handler: FakeLinkHandler = {
-    sharedUrls: [],
-    openedUrls: [],
-    shareUrl: (url) => {
-      handler.sharedUrls.push(url);
-      return Promise.resolve('shared');
-    },
-    openUrl: (url) => {
-      handler.openedUrls.push(url);
-      return Promise.resolve();
-    },
-    openSystemSettings: () => handler.openUrl('app-settings:'),
-  };
-  return handler;
 }

@@ -6,7 +6,6 @@ export interface FakeQrScanner {
   Component: ComponentType<QrScannerProps>;
   /** The outcome of the next start-up. With `pending`, the camera never becomes ready. */
   startupOutcome: 'ready' | 'pending' | CameraFailure;
-  isTorchOn: boolean;
   isActive: () => boolean;
   /** Delivers one camera frame that holds the QR codes `payloads` to the active view. */
   emitFrame: (payloads: string[]) => void;
@@ -23,25 +22,19 @@ export function createFakeQrScanner(preview: ReactNode = null): FakeQrScanner {
     if (outcome === 'ready') onReady({ hasTorch: true });
   }
 
-  function setTorch(isTorchOn: boolean): void {
-    scanner.isTorchOn = isTorchOn;
-  }
-
   function FakeQrScannerView(props: QrScannerProps): ReactNode {
-    const { isActive, isTorchOn, onDetect } = props;
+    const { isActive, onDetect } = props;
     const startCamera = useEffectEvent(() => reportStartup(props));
     useEffect(() => {
       if (isActive) startCamera();
     }, [isActive]);
     useEffect(() => (isActive ? frames.subscribe(onDetect) : undefined), [isActive, onDetect]);
-    useEffect(() => setTorch(isTorchOn), [isTorchOn]);
     return preview;
   }
 
   const scanner: FakeQrScanner = {
     Component: FakeQrScannerView,
     startupOutcome: 'ready',
-    isTorchOn: false,
     isActive: () => frames.getListenerCount() > 0,
     emitFrame: frames.emit,
   };

@@ -7,8 +7,8 @@ import {
 } from '@putlog/domain';
 import { type ReactElement, useState } from 'react';
 import { Card } from './Card';
-import { TagButton } from './TagButton';
 import { getTagEntries } from './getTagEntries';
+import { TagButton } from './TagButton';
 
 const MAX_LISTED_TAG_COUNT = 100;
 const UNKNOWN_TAG_CODE = '0000000000';

@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter/wght.css';
-
 :root {
   color-scheme: light dark;
   --navy: #10233f;

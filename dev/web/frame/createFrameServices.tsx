@@ -1,7 +1,7 @@
 import { getTagPayload } from '@putlog/domain';
+import { PlatformError } from '../../../app/src/platform/PlatformError';
 import type { PlatformServices } from '../../../app/src/platform/PlatformServices';
 import { createWebServices } from '../../../app/src/platform/web/createWebServices';
-import { PlatformError } from '../../../app/src/platform/PlatformError';
 import {
   createFakeConnectivity,
   createFakeLocationProvider,
