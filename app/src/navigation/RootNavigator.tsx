@@ -4,8 +4,13 @@ import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../components/layout/NotFoundScreen';
 import { Column, Row } from '../components/ui/Flex';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import AppearanceScreen from '../screens/Appearance/AppearanceScreen';
+import BillingScreen from '../screens/Billing/BillingScreen';
+import ChangePasswordScreen from '../screens/ChangePassword/ChangePasswordScreen';
 import InspectionDetailScreen from '../screens/InspectionDetail/InspectionDetailScreen';
 import NewInspectionScreen from '../screens/NewInspection/NewInspectionScreen';
+import NotificationSettingsScreen from '../screens/NotificationSettings/NotificationSettingsScreen';
+import ProfileScreen from '../screens/Profile/ProfileScreen';
 import ProjectFormScreen from '../screens/ProjectForm/ProjectFormScreen';
 import LinkTagScreen from '../screens/ReplaceTag/LinkTagScreen';
 import ReplaceTagScreen from '../screens/ReplaceTag/ReplaceTagScreen';
@@ -17,6 +22,10 @@ import ScannerScreen from '../screens/Scanner/ScannerScreen';
 import SearchScreen from '../screens/Search/SearchScreen';
 import SignInScreen from '../screens/SignIn/SignInScreen';
 import SignUpScreen from '../screens/SignUp/SignUpScreen';
+import SyncScreen from '../screens/Sync/SyncScreen';
+import TagOrdersScreen from '../screens/TagOrders/TagOrdersScreen';
+import TagsScreen from '../screens/Tags/TagsScreen';
+import TeamScreen from '../screens/Team/TeamScreen';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { Sidebar } from './Sidebar';
 import { SignedInScreenGate } from './SignedInScreenGate';
@@ -71,16 +80,16 @@ export function RootNavigator({ userId }: { userId: string | undefined }): React
             <Stack.Screen name="NewScaffold" component={NewScaffoldScreen} />
             <Stack.Screen name="EditScaffold" component={EditScaffoldScreen} />
           </Stack.Group>
-          <Stack.Screen name="Tags" component={lazyScreens.Tags} />
-          <Stack.Screen name="Team" component={lazyScreens.Team} />
-          <Stack.Screen name="Billing" component={lazyScreens.Billing} />
-          <Stack.Screen name="Profile" component={lazyScreens.Profile} />
-          <Stack.Screen name="ChangePassword" component={lazyScreens.ChangePassword} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="Billing" component={BillingScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="CompanySettings" component={lazyScreens.CompanySettings} />
-          <Stack.Screen name="NotificationSettings" component={lazyScreens.NotificationSettings} />
-          <Stack.Screen name="TagOrders" component={lazyScreens.TagOrders} />
-          <Stack.Screen name="Appearance" component={lazyScreens.Appearance} />
-          <Stack.Screen name="Sync" component={lazyScreens.Sync} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="TagOrders" component={TagOrdersScreen} />
+          <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
           <Stack.Screen name="NotFound" component={NotFoundScreen} />
         </Stack.Group>
       )}

@@ -2,6 +2,7 @@ import { Component, type ReactElement, type ReactNode, Suspense } from 'react';
 import { Screen } from '../components/layout/Screen';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Skeleton } from '../components/ui/Skeleton';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 
 interface ScreenBoundaryState {
   hasError: boolean;
@@ -43,5 +44,9 @@ class ScreenBoundary extends Component<{ children: ReactNode }, ScreenBoundarySt
 }
 
 export function renderScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <ScreenStoreProvider>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </ScreenStoreProvider>
+  );
 }

@@ -4,12 +4,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import AlertsScreen from '../screens/Alerts/AlertsScreen';
 import DashboardScreen from '../screens/Dashboard/DashboardScreen';
 import ProjectDetailScreen from '../screens/ProjectDetail/ProjectDetailScreen';
 import ProjectsScreen from '../screens/Projects/ProjectsScreen';
+import SettingsScreen from '../screens/Settings/SettingsScreen';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
-import { lazyScreens } from './lazyScreens';
 import type { ProjectsStackParams, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -42,8 +43,8 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="ProjectsTab" component={ProjectsStack} />
-      <Tab.Screen name="Alerts" component={lazyScreens.Alerts} />
-      <Tab.Screen name="Settings" component={lazyScreens.Settings} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -12,7 +12,8 @@ export interface ScreenParams {
   ProjectDetail: { projectId: string };
   Alerts: undefined;
   Settings: undefined;
-  NewProject: undefined;
+  /** `tagCode` is a scanned tag whose scaffold is added after the project. */
+  NewProject: { tagCode?: string } | undefined;
   EditProject: { projectId: string };
   Scanner: undefined;
   Search: undefined;

@@ -28,12 +28,16 @@ function getRootRoute({ screen, params }: Destination): { name: string; params?:
   }
 }
 
-/** With `shouldPop`, an instance already in the stack is reused. The tabs are reused by default. */
+/**
+ * With `shouldPop` true the action closes the current screen, and with false it closes none. By
+ * default only the tabs and Sign in are returned to.
+ */
 export function createNavigateAction(
   destination: Destination,
   shouldPop?: boolean,
 ): NavigationAction {
   const { name, params } = getRootRoute(destination);
+  if (shouldPop) return StackActions.popTo(name, params);
   return CommonActions.navigate(name, params, {
     pop: shouldPop ?? (name === 'Tabs' || name === 'SignIn'),
   });
@@ -52,10 +56,8 @@ interface Navigator {
 export function useNavigate(): Navigator {
   const navigation = useNavigation();
   return useMemo(() => {
-    const popTo = (destination: Destination): void => {
-      const { name, params } = getRootRoute(destination);
-      navigation.dispatch(StackActions.popTo(name, params));
-    };
+    const popTo = (destination: Destination): void =>
+      navigation.dispatch(createNavigateAction(destination, true));
     return {
       popTo,
       navigate: (destination) => navigation.dispatch(createNavigateAction(destination)),

@@ -49,11 +49,11 @@ export function ChoiceTile({
         size={24}
       />
       <Column flex={1}>
-        <Text variant="strong" tone={checkedTone}>
+        <Text variant="strong" tone={checkedTone} numberOfLines={3}>
           {label}
         </Text>
         {description !== undefined && (
-          <Text variant="detail" tone="neutral">
+          <Text variant="detail" tone="neutral" numberOfLines={3}>
             {description}
           </Text>
         )}

@@ -21,8 +21,8 @@ export default function ChangePasswordScreen(): ReactNode {
     schema: changePasswordRequestSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     errorFields: { CURRENT_PASSWORD_INCORRECT: 'currentPassword' },
-    onSubmit: async (request) => {
-      await dispatch(adoptSession(await changePassword(request).unwrap()));
+    onSubmit: async (request) => dispatch(adoptSession(await changePassword(request).unwrap())),
+    onSuccess: () => {
       showToast('Password changed');
       popTo({ screen: 'Settings' });
     },

@@ -20,8 +20,8 @@ export default function CompanySettingsScreen(): ReactNode {
   const form = useSchemaForm({
     schema: companySettingsSchema,
     defaultValues: { name, reminderHours, timeZone },
-    onSubmit: async (settings) => {
-      await dispatch(updateCompany(settings));
+    onSubmit: (_values, changes) => dispatch(updateCompany(changes)),
+    onSuccess: () => {
       showToast('Company settings saved');
       popTo({ screen: 'Settings' });
     },

@@ -19,8 +19,8 @@ export default function ProfileScreen(): ReactNode {
   const form = useSchemaForm({
     schema: profileSchema,
     defaultValues: { name: user?.name, jobTitle: user?.jobTitle ?? '', phone: user?.phone ?? '' },
-    onSubmit: async (profile) => {
-      await dispatch(updateUser(profile));
+    onSubmit: (_values, changes) => dispatch(updateUser(changes)),
+    onSuccess: () => {
       showToast('Profile saved');
       popTo({ screen: 'Settings' });
     },

@@ -27,7 +27,7 @@ import { PinField } from './PinField';
 import { projectFormSchema } from './projectFormSchema';
 
 /** Edits `project`, or creates one when it is undefined. */
-function ProjectEditor({ project }: { project: Project | undefined }): ReactNode {
+function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: string }): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { replace } = useNavigate();
@@ -42,12 +42,15 @@ function ProjectEditor({ project }: { project: Project | undefined }): ReactNode
       intervalDays: project?.intervalDays ?? DEFAULT_INTERVAL_DAYS,
       inspectorIds: project?.inspectorIds ?? [],
     },
-    onSubmit: async (request) => {
-      const { id } = await dispatch(
-        project ? updateProject(project.id, request) : createProject(request),
-      );
+    onSubmit: (request, changes) =>
+      dispatch(project ? updateProject(project.id, changes) : createProject(request)),
+    onSuccess: ({ id: projectId }) => {
       showToast(project ? 'Project saved' : 'Project added');
-      replace({ screen: 'ProjectDetail', params: { projectId: id } });
+      replace(
+        tagCode === undefined
+          ? { screen: 'ProjectDetail', params: { projectId } }
+          : { screen: 'NewScaffold', params: { projectId, tagCode } },
+      );
     },
   });
 
@@ -80,7 +83,7 @@ function ProjectEditor({ project }: { project: Project | undefined }): ReactNode
           }
         />
       </Card>
-      <Card icon="briefcase" title="Who it is for" titleDetail="shown on reports">
+      <Card icon="briefcase" title="Client" titleDetail="shown on reports">
         <FormTextField form={form} name="client" label="Client" isOptional autoCapitalize="words" />
         <FormTextField
           form={form}
@@ -109,11 +112,11 @@ function ProjectEditor({ project }: { project: Project | undefined }): ReactNode
 export default function ProjectFormScreen({
   route,
 }: ScreenProps<'NewProject'> | ScreenProps<'EditProject'>): ReactNode {
-  const projectId = route.params?.projectId;
+  const { projectId, tagCode }: { projectId?: string; tagCode?: string } = route.params ?? {};
   const project = useAppSelector((state) => selectProject(state, projectId ?? ''));
   return projectId !== undefined && !project ? (
     <NotFoundScreen />
   ) : (
-    <ProjectEditor key={projectId} project={project} />
+    <ProjectEditor key={projectId} project={project} tagCode={tagCode} />
   );
 }

@@ -5,17 +5,16 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
-import { type ScaffoldItem, selectMatchingScaffoldItems } from '../../store';
+import { type ScaffoldItem, selectMatchingScaffoldItems, useAppSelector } from '../../store';
 
 /** Chooses the existing scaffold that takes a scanned unassigned tag. */
 export default function LinkTagScreen({ route }: ScreenProps<'LinkTag'>): ReactNode {
   const { tagCode } = route.params;
   const { replace } = useNavigate();
   const [query, setQuery] = useState('');
-  const items = useFocusedSelector((state) => selectMatchingScaffoldItems(state, query));
+  const items = useAppSelector((state) => selectMatchingScaffoldItems(state, query));
   const selectItem = useCallback(
     ({ scaffold }: ScaffoldItem) =>
       replace({ screen: 'ReplaceTag', params: { scaffoldId: scaffold.id, tagCode } }),
@@ -43,11 +42,7 @@ export default function LinkTagScreen({ route }: ScreenProps<'LinkTag'>): ReactN
       }
     >
       <ReadOnlyBanner />
-      <SearchField
-        label="Search reference, location or project"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label="Search scaffolds" value={query} onChangeText={setQuery} />
     </ListScreen>
   );
 }

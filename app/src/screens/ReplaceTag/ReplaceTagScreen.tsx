@@ -3,6 +3,7 @@ import {
   joinPhrases,
   replaceTagRequestSchema,
   RETIREMENT_REASON_LABELS,
+  type Scaffold,
   TAG_RETIREMENT_REASONS,
   type TagRetirementReason,
 } from '@putlog/domain';
@@ -55,7 +56,11 @@ function TagReplacementForm({
   const { id: scaffoldId, currentTagId } = scaffold;
   const actionLabel = currentTagId ? 'Replace tag' : 'Link tag';
 
-  const form = useSchemaForm<z.input<typeof linkFormSchema>, z.output<typeof linkFormSchema>>({
+  const form = useSchemaForm<
+    z.input<typeof linkFormSchema>,
+    z.output<typeof linkFormSchema>,
+    Scaffold
+  >({
     schema: currentTagId ? replaceFormSchema : linkFormSchema,
     defaultValues: { newTagCode: tagCode ? formatTagCode(tagCode) : '', reason: undefined },
     errorFields: {
@@ -63,20 +68,19 @@ function TagReplacementForm({
       TAG_ALREADY_LINKED: 'newTagCode',
       TAG_RETIRED: 'newTagCode',
     },
-    onSubmit: async (values) => {
-      const printedCode = formatTagCode(values.newTagCode);
-      const isConfirmed = await confirm({
+    confirmSubmit: (values) =>
+      confirm({
         icon: 'swap-horizontal',
         title: currentTagId
           ? `Replace the tag on ${scaffold.ref}?`
           : `Link this tag to ${scaffold.ref}?`,
         subtitle: project.name,
-        message: `${currentTagId ? `${formatCurrentTag(scaffold)} will be retired for good. ` : ''}${printedCode} will show this scaffold and its whole history.`,
+        message: `${currentTagId ? `${formatCurrentTag(scaffold)} will be retired for good. ` : ''}${formatTagCode(values.newTagCode)} will show this scaffold and its whole history.`,
         confirmLabel: actionLabel,
-      });
-      if (!isConfirmed) return;
-      await dispatch(replaceTag({ ...values, scaffoldId, currentTagId }));
-      showToast(`Tag ${printedCode} is now on ${scaffold.ref}`);
+      }),
+    onSubmit: (values) => dispatch(replaceTag({ ...values, scaffoldId, currentTagId })),
+    onSuccess: (updatedScaffold) => {
+      showToast(`Tag ${formatCurrentTag(updatedScaffold)} is now on ${scaffold.ref}`);
       popTo({ screen: 'ScaffoldDetail', params: { scaffoldId } });
     },
   });

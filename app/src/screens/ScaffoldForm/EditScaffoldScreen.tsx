@@ -25,8 +25,8 @@ function ScaffoldEditor({ item: { scaffold, project } }: { item: ScaffoldItem })
       notes: scaffold.notes ?? '',
     },
     errorFields: { DUPLICATE_REFERENCE: 'ref' },
-    onSubmit: async (request) => {
-      await dispatch(updateScaffold(scaffold.id, request));
+    onSubmit: (_values, changes) => dispatch(updateScaffold(scaffold.id, changes)),
+    onSuccess: () => {
       showToast('Scaffold saved');
       popTo({ screen: 'ScaffoldDetail', params: { scaffoldId: scaffold.id } });
     },

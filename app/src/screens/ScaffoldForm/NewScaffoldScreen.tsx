@@ -49,8 +49,8 @@ export default function NewScaffoldScreen({ route }: ScreenProps<'NewScaffold'>)
       TAG_ALREADY_LINKED: 'tagCode',
       TAG_RETIRED: 'tagCode',
     },
-    onSubmit: async (request) => {
-      const scaffold = await dispatch(createScaffold(request));
+    onSubmit: (request) => dispatch(createScaffold(request)),
+    onSuccess: (scaffold) => {
       showToast('Scaffold added');
       replace({ screen: 'ScaffoldDetail', params: { scaffoldId: scaffold.id } });
     },
@@ -67,7 +67,12 @@ export default function NewScaffoldScreen({ route }: ScreenProps<'NewScaffold'>)
             ? 'Add a project for this site first.'
             : 'Ask a manager to add a project for this site first.'
         }
-        {...(isManager && { action: { label: 'Add project', to: { screen: 'NewProject' } } })}
+        {...(isManager && {
+          action: {
+            label: 'Add project',
+            onPress: () => replace({ screen: 'NewProject', params: { tagCode } }),
+          },
+        })}
       />
     );
   }

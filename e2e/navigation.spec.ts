@@ -1,0 +1,53 @@
+import { createScaffold } from '@putlog/server/test/scaffolds';
+import { expect, test } from './support/fixtures';
+import { getControl } from './support/flows';
+import { signIn, submitSignInForm } from './support/signIn';
+
+test(
+  'each screen has a URL and a title, and Back retraces them',
+  { tag: '@desktop' },
+  async ({ page, manager }) => {
+    const scaffold = await createScaffold(manager);
+    await signIn(page, manager);
+    const steps = [
+      { path: '/', title: 'Dashboard' },
+      { link: 'Projects', path: '/projects', title: 'Projects' },
+      {
+        link: /^Riverside Block A/,
+        path: `/projects/${scaffold.projectId}`,
+        title: 'Riverside Block A',
+      },
+      { link: /^S-01/, path: `/scaffolds/${scaffold.id}`, title: 'S-01' },
+      { link: 'Team', path: '/team', title: 'Team' },
+      { link: 'Settings', path: '/settings', title: 'Settings' },
+      { link: 'Alerts', path: '/alerts', title: 'Alerts' },
+    ];
+    async function expectStep({ path, title }) {
+      await expect(page).toHaveURL(path);
+      await expect(page).toHaveTitle(`${title} · Putlog`);
+      await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
+    }
+
+    for (const step of steps.slice(1)) {
+      await expect(getControl(page, step.link)).toHaveAttribute('href', step.path);
+      await getControl(page, step.link).click();
+      await expectStep(step);
+    }
+    for (const step of steps.slice(0, -1).reverse()) {
+      await page.goBack();
+      await expectStep(step);
+    }
+  },
+);
+
+test('a scaffold link opened while signed out shows the scaffold after sign-in', async ({
+  page,
+  manager,
+}) => {
+  const scaffold = await createScaffold(manager);
+  await page.goto(`/scaffolds/${scaffold.id}`);
+  await submitSignInForm(page, manager.user.email);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('S-01');
+  await getControl(page, 'Back').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Dashboard');
+});
