@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { selectResumableDrafts, selectScaffold, useAppSelector } from '../../store';
 import { Banner } from '../ui/Banner';
 
-/** Offers the newest unsaved inspection, of `scaffoldId` or of any scaffold in service. */
+/** Offers the newest unsaved inspection, of `scaffoldId` or of any scaffold. */
 export function DraftBanner({ scaffoldId }: { scaffoldId?: string }): ReactNode {
   const scaffold = useAppSelector((state) =>
     selectResumableDrafts(state)
       .filter((draft) => scaffoldId === undefined || draft.scaffoldId === scaffoldId)
       .map((draft) => selectScaffold(state, draft.scaffoldId))
-      .find((candidate) => candidate && candidate.status !== 'dismantled'),
+      .find(Boolean),
   );
   return (
     scaffold && (

@@ -1,5 +1,6 @@
 import { getUntickedItems, inspectionFormSchema } from '@putlog/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import type { FormStatus } from '../../components/form/useSchemaForm';
 import { formatChecklistItems } from '../../components/inspection/checklistText';
 import { useConfirm } from '../../components/overlay/useConfirm';
@@ -20,6 +21,9 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+
+/** A save usually ends sooner, and a render of the form for its spinner would only delay it. */
+const SPINNER_DELAY_MS = 150;
 
 interface InspectionFormOptions {
   scaffoldId: string;
@@ -47,18 +51,20 @@ export function useInspectionForm({
   const confirm = useConfirm();
   const { haptics } = usePlatformServices();
   const draft = useAppSelector((state) => selectDraft(state, scaffoldId));
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
   const pendingCapture = useRef<Promise<void>>(null);
 
-  useEffect(() => {
-    dispatch(openDraft(scaffoldId));
-  }, [dispatch, scaffoldId]);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(openDraft(scaffoldId));
+    }, [dispatch, scaffoldId]),
+  );
 
   const issues = inspectionFormSchema.safeParse(draft.values).error?.issues ?? [];
-  const shownIssues = hasSubmitted ? issues : [];
+  const shownIssues = shouldShowIssues ? issues : [];
 
   function showFailure(error: unknown): void {
     haptics.signalError();
@@ -78,13 +84,18 @@ export function useInspectionForm({
 
   async function saveDraft(): Promise<void> {
     if (!(await confirmUntickedItems())) return;
-    setIsSubmitting(true);
-    // A photo that is still being resized belongs to this inspection.
-    await pendingCapture.current;
-    const queueItem = await dispatch(saveInspection(scaffoldId, position));
-    dispatch(markJobTitleAsked());
-    haptics.signalSuccess();
-    onSaved(queueItem);
+    const spinnerTimer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
+    try {
+      // A photo that is still being resized belongs to this inspection.
+      await pendingCapture.current;
+      const queueItem = await dispatch(saveInspection(scaffoldId, position));
+      dispatch(markJobTitleAsked());
+      haptics.signalSuccess();
+      onSaved(queueItem);
+    } finally {
+      clearTimeout(spinnerTimer);
+      setIsSubmitting(false);
+    }
   }
 
   return {
@@ -108,13 +119,11 @@ export function useInspectionForm({
       });
     },
     submit: () => {
-      setHasSubmitted(true);
+      setShouldShowIssues(issues.length > 0);
       setFailureMessage(undefined);
       if (draft.values.result === null) onResultMissing();
       if (issues.length > 0) return;
-      void saveDraft()
-        .catch(showFailure)
-        .finally(() => setIsSubmitting(false));
+      void saveDraft().catch(showFailure);
     },
   };
 }

@@ -1,8 +1,10 @@
+import type { Tag } from '@putlog/domain';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { usePlatformServices } from '../../hooks/usePlatformServices';
+import type { Destination } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
-import { lookUpTag, useAppDispatch } from '../../store';
+import { lookUpTag, selectTag, useAppDispatch, useAppSelector } from '../../store';
 
 export type LookupProblem = 'notRecognised' | 'offline' | 'failed';
 
@@ -18,6 +20,13 @@ interface TagLookup {
   resetLookup: () => void;
 }
 
+function getTagDestination({ code: tagCode, state, scaffoldId }: Tag): Destination | null {
+  if (scaffoldId === null) return null;
+  return state === 'retired'
+    ? { screen: 'ScannedTag', params: { tagCode } }
+    : { screen: 'ScaffoldDetail', params: { scaffoldId, tagCode } };
+}
+
 /** Opens the screen for a scanned or typed tag, or yields the outcome for the Scanner to show. */
 export function useTagLookup(): TagLookup {
   const dispatch = useAppDispatch();
@@ -25,12 +34,23 @@ export function useTagLookup(): TagLookup {
   const { haptics } = usePlatformServices();
   const [state, setState] = useState<LookupState>({ status: 'idle' });
   const latestLookupId = useRef(0);
+  // Builds the memoised tag index before the first scan needs it.
+  useAppSelector((rootState) => selectTag(rootState, ''));
 
   const resetLookup = useCallback(() => {
     latestLookupId.current += 1;
     setState({ status: 'idle' });
   }, []);
   useFocusEffect(useCallback(() => resetLookup, [resetLookup]));
+
+  // The recheck can find that a colleague has linked a tag that the cache had as unassigned.
+  const shownTag = useAppSelector((rootState) =>
+    state.status === 'unassigned' ? selectTag(rootState, state.tagCode) : undefined,
+  );
+  useEffect(() => {
+    const destination = shownTag && getTagDestination(shownTag);
+    if (destination) navigate(destination);
+  }, [shownTag, navigate]);
 
   async function openTag(input: string): Promise<void> {
     const lookupId = (latestLookupId.current += 1);
@@ -42,11 +62,10 @@ export function useTagLookup(): TagLookup {
       setState({ status: result.outcome });
       return;
     }
-    const { code: tagCode, state: tagState, scaffoldId } = result.tag;
     haptics.signalSuccess();
-    if (scaffoldId === null) setState({ status: 'unassigned', tagCode });
-    else if (tagState === 'retired') navigate({ screen: 'ScannedTag', params: { tagCode } });
-    else navigate({ screen: 'ScaffoldDetail', params: { scaffoldId, tagCode } });
+    const destination = getTagDestination(result.tag);
+    if (destination) navigate(destination);
+    else setState({ status: 'unassigned', tagCode: result.tag.code });
   }
 
   return { state, openTag, resetLookup };
