@@ -35,7 +35,7 @@ export function PhoneHeader({
     >
       <Lattice />
       <Row gap="xs" style={styles.bar}>
-        <Row style={sideStyle}>
+        <Row style={[sideStyle, styles.leadingSide]}>
           {leading === 'logo' ? (
             <View style={styles.logo}>
               <Logo size={36} />
@@ -49,7 +49,7 @@ export function PhoneHeader({
             />
           )}
         </Row>
-        <Column flex={1} align="center">
+        <Column align="center" style={styles.titles}>
           <Text
             variant="heading"
             headingLevel={1}
@@ -82,6 +82,9 @@ const styles = StyleSheet.create({
     borderBottomColor: FIXED_COLORS.accent,
   },
   bar: { minHeight: 64, paddingHorizontal: 6, paddingVertical: SPACING.sm },
+  // The space that centres the title gives way before the title is truncated.
+  leadingSide: { flexShrink: 1000, minWidth: TOUCH_TARGET.regular },
+  titles: { flexGrow: 1, flexShrink: 1 },
   logo: { marginLeft: 10 },
   title: { fontSize: 18, lineHeight: 25, fontWeight: '800' },
 });

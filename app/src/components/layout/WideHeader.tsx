@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   breadcrumbs: { marginLeft: -SPACING.xs },
   breadcrumb: {
-    flexShrink: 1,
+    maxWidth: '42%',
     minHeight: 24,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

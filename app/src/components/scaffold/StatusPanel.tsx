@@ -23,11 +23,12 @@ import { Text } from '../ui/Text';
 
 function getStatusAdvice({ scaffold, assessment }: ScaffoldItem, now: number): string {
   const remainingMs = Date.parse(scaffold.nextDueAt ?? '') - now;
+  const duration = formatDuration(Math.abs(remainingMs)).replace(/ /g, '\u00A0');
   switch (assessment.status) {
     case 'safe':
-      return `Next inspection in ${formatDuration(remainingMs)}`;
+      return `Next inspection in ${duration}`;
     case 'expired':
-      return joinPhrases([DO_NOT_USE_LABEL, `overdue by ${formatDuration(-remainingMs)}`]);
+      return joinPhrases([DO_NOT_USE_LABEL, `overdue by ${duration}`]);
     case 'unconfirmed':
       return 'This device’s clock looks wrong';
     case 'dismantled':

@@ -17,7 +17,9 @@ export function ReadOnlyBanner(): ReactNode {
       <Banner
         icon="lock-closed"
         title="Subscription needed"
-        message={`You can read and download everything, but not save${action ? '' : ' until a manager subscribes'}.`}
+        message={
+          action ? 'Putlog is read-only.' : 'Putlog is read-only until a manager subscribes.'
+        }
         action={action}
       />
     )

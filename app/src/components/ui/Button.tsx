@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   text: { paddingHorizontal: SPACING.sm },
   overlay: { borderRadius: RADIUS.pill },
   iconOnly: { paddingHorizontal: 0 },
-  expanded: { flexGrow: 1 },
+  expanded: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
   disabled: { opacity: 0.45 },
 });

@@ -69,5 +69,6 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   titleRow: { flexShrink: 0 },
-  title: { flexShrink: 1 },
+  // An accessory that grows takes the free space only once it has wrapped to its own line.
+  title: { flexGrow: 1000, flexShrink: 1 },
 }));

@@ -52,6 +52,7 @@ export default function AlertsScreen(): ReactNode {
       title="Alerts"
       caption="Due, expired and unsafe"
       leading="logo"
+      isFullWidth
       actions={HEADER_ACTIONS}
       items={notifications}
       getKey={({ id }) => id}

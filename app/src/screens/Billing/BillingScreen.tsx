@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
+import { TwoColumns } from '../../components/layout/TwoColumns';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -46,42 +46,47 @@ export default function BillingScreen(): ReactNode {
     <Screen
       title="Billing"
       caption={company?.name}
-      breadcrumbs={SETTINGS_BREADCRUMBS}
+
+      isFullWidth
       onRefresh={refetch}
     >
       <SyncBanner />
-      {subscription ? (
-        <SubscriptionCard {...subscription}>
-          {checkoutLabel !== undefined && (
-            <CheckoutAction label={checkoutLabel} billing={billing} />
+      <TwoColumns leftShare={0.5}>
+        {subscription ? (
+          <SubscriptionCard {...subscription}>
+            {checkoutLabel !== undefined && (
+              <CheckoutAction label={checkoutLabel} billing={billing} />
+            )}
+          </SubscriptionCard>
+        ) : (
+          <Skeleton rowCount={1} />
+        )}
+        <>
+          <RowGroup title="What is included">
+            <ListRow
+              icon="business"
+              title="Unlimited projects"
+              subtitle="With as many scaffolds as you put up"
+            />
+            <ListRow icon="people" title="Your whole team" subtitle="On the phone and the web" />
+            <ListRow
+              icon="document-text"
+              title="Reports and photos"
+              subtitle="Yours to download, subscribed or not"
+            />
+          </RowGroup>
+          {typeof supportEmail === 'string' && (
+            <RowGroup title="Help">
+              <ListRow
+                icon="mail"
+                title="Invoices, changes and cancelling"
+                subtitle={supportEmail}
+                onPress={() => composeEmail.run(supportEmail)}
+              />
+            </RowGroup>
           )}
-        </SubscriptionCard>
-      ) : (
-        <Skeleton rowCount={1} />
-      )}
-      <RowGroup title="What is included">
-        <ListRow
-          icon="business"
-          title="Unlimited projects"
-          subtitle="With as many scaffolds as you put up"
-        />
-        <ListRow icon="people" title="Your whole team" subtitle="On the phone and the web" />
-        <ListRow
-          icon="document-text"
-          title="Reports and photos"
-          subtitle="Yours to download, subscribed or not"
-        />
-      </RowGroup>
-      {typeof supportEmail === 'string' && (
-        <RowGroup title="Help">
-          <ListRow
-            icon="mail"
-            title="Invoices, changes and cancelling"
-            subtitle={supportEmail}
-            onPress={() => composeEmail.run(supportEmail)}
-          />
-        </RowGroup>
-      )}
+        </>
+      </TwoColumns>
     </Screen>
   );
 }

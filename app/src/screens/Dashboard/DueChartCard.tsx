@@ -11,7 +11,6 @@ import { View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Flex';
 import { Text } from '../../components/ui/Text';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   type ScaffoldItem,
   selectScaffoldItems,
@@ -45,7 +44,7 @@ function countDueByDay(
 
 export function DueChartCard(): ReactNode {
   const styles = useStyles();
-  const items = useFocusedSelector(selectScaffoldItems);
+  const items = useAppSelector(selectScaffoldItems);
   const { now, timeZone } = useAppSelector(selectTimeContext);
   const today = getLocalDate(now, timeZone);
   const days = useMemo(() => countDueByDay(items, today, timeZone), [items, today, timeZone]);

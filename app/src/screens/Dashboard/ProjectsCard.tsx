@@ -8,8 +8,7 @@ import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Flex';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectProjects, selectScaffoldCountsByProject } from '../../store';
+import { selectProjects, selectScaffoldCountsByProject, useAppSelector } from '../../store';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
 const MAX_PROJECT_COUNT = 6;
@@ -27,7 +26,7 @@ const selectLargestProjects = createSelector(
 );
 
 export function ProjectsCard(): ReactNode {
-  const largestProjects = useFocusedSelector(selectLargestProjects);
+  const largestProjects = useAppSelector(selectLargestProjects);
   return (
     <Card title="Projects">
       <View style={styles.list}>

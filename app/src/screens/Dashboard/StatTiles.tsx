@@ -45,7 +45,7 @@ export function StatTiles({
     {
       value: 'expiring',
       label: 'Expiring',
-      detail: `within ${reminderHours} h`,
+      detail: `within ${reminderHours}\u00A0h`,
       icon: 'time',
       tone: 'warning',
     },

@@ -1,11 +1,11 @@
 import { SCAFFOLD_FILTERS, type ScaffoldFilter } from '@putlog/domain';
 import { useMemo, useState } from 'react';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   type ScaffoldCounts,
   type ScaffoldItem,
   selectScaffoldCounts,
   selectScaffoldItems,
+  useAppSelector,
 } from '../../store';
 
 export interface DashboardList {
@@ -17,8 +17,8 @@ export interface DashboardList {
 
 export function useDashboardList(): DashboardList {
   const [filter, setFilter] = useState<ScaffoldFilter>('attention');
-  const counts = useFocusedSelector(selectScaffoldCounts);
-  const allItems = useFocusedSelector(selectScaffoldItems);
+  const counts = useAppSelector(selectScaffoldCounts);
+  const allItems = useAppSelector(selectScaffoldItems);
   return useMemo(
     () => ({
       counts,

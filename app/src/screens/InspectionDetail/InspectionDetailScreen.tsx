@@ -124,7 +124,8 @@ export default function InspectionDetailScreen({
               <>
                 <Card icon="document-text" title="Notes">
                   {Object.entries(notes).map(([label, text]) => (
-                    <Column key={label}>
+                    // Focusable, so that a keyboard can scroll a page that has no control.
+                    <Column key={label} role="group" aria-label={label} tabIndex={0}>
                       <Text variant="label">{label}</Text>
                       <Text selectable tone={text === null ? 'neutral' : undefined}>
                         {text ?? NOT_RECORDED}

@@ -34,6 +34,7 @@ export function ChecklistCard({ value, onChange }: ChecklistCardProps): ReactNod
           label={isComplete ? 'Clear all' : 'Tick all'}
           variant="outlined"
           size="large"
+          style={{ flexGrow: 1 }}
           onPress={() => onChange(createChecklist(!isComplete))}
         />
       }

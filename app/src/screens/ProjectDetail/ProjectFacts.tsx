@@ -27,7 +27,9 @@ export function ProjectFacts({ project }: { project: Project }): ReactNode {
         {facts.map(({ icon, text }) => (
           <Row key={icon} gap="sm" style={styles.fact}>
             <Icon name={icon} size={18} />
-            <Text variant="detail">{text}</Text>
+            <Text variant="detail" numberOfLines={3}>
+              {text}
+            </Text>
           </Row>
         ))}
       </Card>

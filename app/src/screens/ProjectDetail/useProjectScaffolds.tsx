@@ -4,13 +4,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import type { FilterOption } from '../../components/ui/FilterChips';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   type ScaffoldItem,
   selectAssessmentContext,
   selectProjectScaffoldCounts,
   selectProjectScaffoldItems,
   useGetDismantledScaffoldsInfiniteQuery,
+  useAppSelector,
 } from '../../store';
 
 const STATUS_FILTERS = [
@@ -35,11 +35,9 @@ interface ProjectScaffolds {
 /** Scaffolds in service come from the snapshot; dismantled ones are fetched in pages. */
 export function useProjectScaffolds(project: Project): ProjectScaffolds {
   const [filter, setFilter] = useState<ListFilter>(project.archived ? 'dismantled' : 'inService');
-  const context = useFocusedSelector(selectAssessmentContext);
-  const counts = useFocusedSelector((state) => selectProjectScaffoldCounts(state, project.id));
-  const itemsInService = useFocusedSelector((state) =>
-    selectProjectScaffoldItems(state, project.id),
-  );
+  const context = useAppSelector(selectAssessmentContext);
+  const counts = useAppSelector((state) => selectProjectScaffoldCounts(state, project.id));
+  const itemsInService = useAppSelector((state) => selectProjectScaffoldItems(state, project.id));
   const query = useGetDismantledScaffoldsInfiniteQuery(project.id, {
     skip: filter !== 'dismantled',
   });

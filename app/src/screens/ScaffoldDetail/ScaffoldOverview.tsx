@@ -74,7 +74,7 @@ export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
       footer={
         isInService &&
         !isWide && (
-          <Row gap="sm" isWrapping>
+          <Row gap="sm" align="stretch">
             <Button {...tagAction} icon={undefined} variant="outlined" size="large" />
             <Button {...inspectAction} size="large" isExpanded />
           </Row>

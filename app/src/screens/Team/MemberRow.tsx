@@ -21,7 +21,11 @@ export const MEMBER_COLUMNS: TableColumn[] = [
 export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactNode {
   const isWide = useIsWideLayout();
   const isCurrentUser = useAppSelector(selectUser)?.id === member.id;
-  const name = <Text variant="strong">{isCurrentUser ? `${member.name} (you)` : member.name}</Text>;
+  const name = (
+    <Text variant="strong" numberOfLines={2}>
+      {isCurrentUser ? `${member.name} (you)` : member.name}
+    </Text>
+  );
   const roleBadge = (
     <Badge
       label={ROLE_LABELS[member.role]}
@@ -67,7 +71,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
         <Column gap="sm" flex={1}>
           <Column>
             {name}
-            <Text variant="detail" tone="neutral">
+            <Text variant="detail" tone="neutral" numberOfLines={1}>
               {member.email}
             </Text>
           </Column>

@@ -1,7 +1,7 @@
 import type { Invite, Member } from '@putlog/domain';
 import { type ReactNode, useState } from 'react';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { type HeaderAction, SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
+import type { HeaderAction } from '../../components/layout/headerProps';
 import { Sheet } from '../../components/overlay/Sheet';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { Banner } from '../../components/ui/Banner';
@@ -72,7 +72,7 @@ export default function TeamScreen(): ReactNode {
       <ListScreen
         title="Team"
         caption={team?.summary}
-        breadcrumbs={SETTINGS_BREADCRUMBS}
+
         actions={isWide ? [refreshAction, inviteAction] : [refreshAction]}
         items={members}
         columns={MEMBER_COLUMNS}
