@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const TIMEOUT_MS = 60_000;
@@ -5,6 +6,8 @@ const TIMEOUT_MS = 60_000;
 // Jest runs the app's *.test.tsx files and the native adapters' tests, under its React Native preset.
 export default defineConfig({
   test: {
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     projects: [
