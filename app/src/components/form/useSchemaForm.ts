@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
@@ -43,9 +44,7 @@ function getChangedValues<Values extends FieldValues>(
   initialValues: Values | undefined,
 ): Partial<Values> {
   return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues?.[name]),
-    ),
+    Object.entries(values).filter(([name, value]) => !isEqual(value, initialValues?.[name])),
   ) as Partial<Values>;
 }
 
