@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react';
+import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
 import { FIXED_COLORS } from '../../theme/colors';
@@ -16,7 +16,7 @@ interface LatticeProps {
 }
 
 /** The scaffold picture that fills headers, the sidebar and the sign-in page. */
-export function Lattice({
+export const Lattice = memo(function Lattice({
   isPartial = false,
   bottomColor = FIXED_COLORS.header,
   lineOpacity = 0.13,
@@ -66,7 +66,7 @@ export function Lattice({
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'none' },

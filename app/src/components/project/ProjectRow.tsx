@@ -1,9 +1,8 @@
 import type { Project } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { Destination } from '../../navigation/routes';
-import { selectProjectScaffoldCounts } from '../../store';
+import { selectProjectScaffoldCounts, useAppSelector } from '../../store';
 import { CategoryBar } from '../status/CategoryBar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -24,7 +23,7 @@ export const PROJECT_COLUMNS: readonly TableColumn[] = [
 /** A project in a list: a card on a phone, a table row on a wide screen. */
 export const ProjectRow = memo(function ProjectRow({ project }: { project: Project }): ReactNode {
   const isWide = useIsWideLayout();
-  const counts = useFocusedSelector((state) => selectProjectScaffoldCounts(state, project.id));
+  const counts = useAppSelector((state) => selectProjectScaffoldCounts(state, project.id));
   const destination: Destination = { screen: 'ProjectDetail', params: { projectId: project.id } };
   const tone = project.archived ? 'neutral' : 'primary';
   const stateBadge = <Badge label={project.archived ? 'Archived' : 'Active'} tone={tone} />;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { type ScaffoldItem, useScaffoldItem } from '../../store';
 import { PendingScreen } from '../layout/PendingScreen';
 
@@ -9,9 +9,7 @@ interface ScaffoldLoaderProps {
 
 export function ScaffoldLoader({ scaffoldId, children }: ScaffoldLoaderProps): ReactNode {
   const { item, failure, refetch } = useScaffoldItem(scaffoldId);
-  return item ? (
-    children(item)
-  ) : (
-    <PendingScreen title="Scaffold" failure={failure} onRetry={refetch} />
-  );
+  // The recheck's own state changes do not render the screen again.
+  const content = useMemo(() => item && children(item), [item, children]);
+  return item ? content : <PendingScreen title="Scaffold" failure={failure} onRetry={refetch} />;
 }

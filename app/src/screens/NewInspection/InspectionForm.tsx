@@ -1,5 +1,5 @@
 import { formatRelativeDateTime, joinPhrases } from '@putlog/domain';
-import { type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { FormFooter } from '../../components/form/FormFooter';
 import { Screen } from '../../components/layout/Screen';
@@ -31,7 +31,7 @@ interface InspectionFormProps {
   onSaved: (queueItem: QueueItem) => void;
 }
 
-export function InspectionForm({
+export const InspectionForm = memo(function InspectionForm({
   item: { scaffold, project },
   onSaved,
 }: InspectionFormProps): ReactNode {
@@ -113,4 +113,4 @@ export function InspectionForm({
       <LocationNote location={location} />
     </Screen>
   );
-}
+});

@@ -7,7 +7,6 @@ import { SyncBanner } from '../../components/status/SyncBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import {
   selectMatchingProjects,
   selectMatchingScaffoldItems,
@@ -20,7 +19,7 @@ const MAX_PROJECT_RESULT_COUNT = 3;
 export default function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const hasQuery = query.trim() !== '';
-  const items = useFocusedSelector((state) => selectMatchingScaffoldItems(state, query));
+  const items = useAppSelector((state) => selectMatchingScaffoldItems(state, query));
   const matchingProjects = useAppSelector((state) => selectMatchingProjects(state, query));
   const projects = matchingProjects.slice(0, hasQuery ? MAX_PROJECT_RESULT_COUNT : 0);
   const tag = useAppSelector((state) => selectTag(state, parseTagCode(query) ?? ''));
