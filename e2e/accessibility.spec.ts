@@ -2,8 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import axe from 'axe-core';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, getStatusPanel } from './support/flows';
-import { SCREEN_TOURS } from './support/screenTours';
+import { getControl, getField, getHistoryList, getStatusPanel } from './support/flows';
+import { SCREEN_SCENARIOS } from './support/screenScenarios';
 import { signIn } from './support/signIn';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -17,17 +17,17 @@ function findViolations(page: Page) {
   }, WCAG_TAGS);
 }
 
-for (const [title, runTour] of Object.entries(SCREEN_TOURS)) {
+for (const [title, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
   test(
     `axe finds no WCAG 2.2 AA violation on the ${title}, light or dark`,
     { tag: '@responsive' },
     async ({ page, server, manager, camera }) => {
       test.slow();
       await page.addInitScript(axe.source);
-      for await (const stopName of runTour({ page, server, manager, camera })) {
+      for await (const stateName of runScenario({ page, server, manager, camera })) {
         for (const colorScheme of ['dark', 'light']) {
           await page.emulateMedia({ colorScheme });
-          expect.soft(await findViolations(page), `${stopName}, ${colorScheme}`).toEqual([]);
+          expect.soft(await findViolations(page), `${stateName}, ${colorScheme}`).toEqual([]);
         }
       }
     },
@@ -73,7 +73,7 @@ for (const zoomFactor of [1, 2]) {
         await pressKeyOn(getControl(page, 'Done'), 'Enter');
 
         await expect(getStatusPanel(page).getByRole('heading')).toHaveText('Safe');
-        await expect(page.getByRole('list', { name: 'History' })).toContainText('1 of 6 checks');
+        await expect(getHistoryList(page)).toContainText('1 of 6 checks');
       },
     );
   });

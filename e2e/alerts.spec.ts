@@ -2,7 +2,7 @@ import { HOUR_MS } from '@putlog/domain';
 import { addMember } from '@putlog/server/test/accounts';
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getStatusPanel } from './support/flows';
+import { getControl, getStatusPanel, waitForServiceWorker } from './support/flows';
 import { signIn } from './support/signIn';
 
 function triggerSync(page) {
@@ -39,7 +39,7 @@ test(
     await page.goBack();
     await expect(expiredAlert).not.toContainText('New');
     await expect(upcomingAlert).toContainText('New');
-    await page.getByRole('button', { name: 'Mark all as read' }).click();
+    await getControl(page, 'Mark all as read').click();
     await expect(page.getByRole('link', { name: 'Alerts', exact: true })).toBeVisible();
   },
 );
@@ -92,7 +92,7 @@ test('a refused permission prompt is followed by how to allow notifications', as
   manager,
 }) => {
   await signIn(page, manager, '/settings/notifications');
-  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+  await getControl(page, 'Turn on notifications').click();
   await expect(page.getByText('Notifications are blocked on this device')).toBeVisible();
 });
 
@@ -108,7 +108,7 @@ test.describe('with the notification permission', () => {
     const scaffold = await createScaffold(manager);
     await signIn(page, manager, '/alerts');
     await expect(page.getByText('No alerts yet')).toBeVisible();
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await waitForServiceWorker(page);
     await expect
       .poll(
         async () => (await server.database.$client.query('select push_endpoint from users')).rows,

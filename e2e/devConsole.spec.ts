@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createTemporaryDatabase } from '@putlog/server/test/temporaryDatabase';
-import { DEMO_PASSWORD } from '../dev/demo/logins';
+import { DEMO_MANAGER, DEMO_PASSWORD } from '../dev/demo/logins';
 import { expect, test as appTest } from './support/fixtures';
 import { getControl, getStatusPanel, submitForm } from './support/flows';
 import { getAvailablePort } from './support/getAvailablePort';
@@ -66,7 +66,7 @@ test(
       expect(await context.cookies()).toEqual([]);
     });
 
-    await test.step('scan an unknown tag, then link a spare one', async () => {
+    await test.step('scan an unknown tag, then link an unassigned one', async () => {
       await getControl(page, 'Scan an unknown tag').click();
       await expect(phone.getByText('Tag not recognised')).toBeVisible();
       await getControl(page, /^Spare \d+/).click();
@@ -108,7 +108,10 @@ test(
       await expect(status).toHaveText('Expired');
       await getControl(page, 'Run hourly job').click();
       await expect(phone.locator('.notification-banner')).toBeVisible();
-      await getControl(page, /^47 scaffolds have expired demo.manager/).click();
+      await getControl(
+        page,
+        new RegExp(`^47 scaffolds have expired ${DEMO_MANAGER.email}`),
+      ).click();
       await expect(
         page.getByTitle('Email content').contentFrame().getByRole('heading').first(),
       ).toContainText('expired');

@@ -5,6 +5,7 @@ import { duplicateInspection, recordInspectionWithPhotos } from '@putlog/server/
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
 import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
+import { getControl } from './support/flows';
 import { signIn } from './support/signIn';
 
 test('downloads the 12 photos of a project as a zip of 12 files', async ({
@@ -17,7 +18,7 @@ test('downloads the 12 photos of a project as a zip of 12 files', async ({
   await recordInspectionWithPhotos(server, manager, scaffold, Array(2));
   await signIn(page, manager, `/projects/${scaffold.projectId}`);
 
-  await page.getByRole('button', { name: 'Download images' }).click();
+  await getControl(page, 'Download images').click();
   await expect(page.getByText('12 photos')).toBeVisible();
   const { fileName, content } = await downloadFile(page, 'Download zip');
 
@@ -37,12 +38,12 @@ test('asks for a narrower date range above 500 photos, then downloads that range
     await recordInspectionWithPhotos(server, manager, scaffold, Array(1)),
     499,
   );
-  await server.clock.advanceBy(3 * DAY_MS);
+  server.clock.advanceBy(3 * DAY_MS);
   const latest = await recordInspectionWithPhotos(server, manager, scaffold, Array(1));
   const latestDate = getLocalDate(latest.scaffold.lastInspection.inspectedAt, 'Europe/London');
   await signIn(page, manager, `/projects/${scaffold.projectId}`);
 
-  await page.getByRole('button', { name: 'Download images' }).click();
+  await getControl(page, 'Download images').click();
   const alert = page.getByRole('dialog').getByRole('alert');
   await expect(alert).toHaveText(/501 photos.*more than 500 photos. Choose a narrower date range/);
   await expect(page.getByRole('button', { name: 'Download zip' })).toBeDisabled();
@@ -72,13 +73,13 @@ test('saves nothing from a cancelled, interrupted or offline download', async ({
   let rejectRead;
   server.photoStorage.openReadStream = () =>
     new Promise((_resolve, reject) => (rejectRead = reject));
-  const downloadButton = page.getByRole('button', { name: 'Download zip' });
+  const downloadButton = getControl(page, 'Download zip');
   const progressBar = page.getByRole('progressbar', { name: 'Download progress' });
-  await page.getByRole('button', { name: 'Download images' }).click();
+  await getControl(page, 'Download images').click();
 
   await downloadButton.click();
   await expect(progressBar).toBeVisible();
-  await page.getByRole('button', { name: 'Cancel download' }).click();
+  await getControl(page, 'Cancel download').click();
   await expect(progressBar).toBeHidden();
 
   await context.setOffline(true);
@@ -114,7 +115,7 @@ for (const [role, tag] of [
       });
       await recordInspection(server, member, otherScaffold);
       await manager.post(`/scaffolds/${scaffold.id}/dismantle`);
-      await server.clock.advanceBy(15 * DAY_MS);
+      server.clock.advanceBy(15 * DAY_MS);
 
       await signIn(page, member, `/scaffolds/${scaffold.id}/inspections/${inspection.id}`);
       const report = await downloadFile(page, 'Download report');
@@ -124,14 +125,14 @@ for (const [role, tag] of [
       );
 
       await page.goto(`/scaffolds/${scaffold.id}`);
-      await page.getByRole('button', { name: 'Download register' }).first().click();
+      await getControl(page, 'Download register').first().click();
       const scaffoldRegister = await downloadFile(page, 'Download PDF');
       expect(scaffoldRegister.fileName).toBe('S-01_register.pdf');
       expect(await readPdfText(scaffoldRegister.content)).toContain('1 inspection: 1 Safe');
 
       await page.goto(`/projects/${scaffold.projectId}`);
-      if (isMobile) await page.getByRole('button', { name: 'More actions' }).click();
-      await page.getByRole('button', { name: 'Download register' }).click();
+      if (isMobile) await getControl(page, 'More actions').click();
+      await getControl(page, 'Download register').click();
       await expect(page.getByText('2 inspections')).toBeVisible();
       await page.getByRole('radio', { name: 'CSV' }).click();
       const projectRegister = await downloadFile(page, 'Download CSV');

@@ -1,6 +1,7 @@
-import { createProject, createScaffold } from '@putlog/server/test/scaffolds';
+import { getTagPayload } from '@putlog/domain';
+import { createProject, createScaffold, createTagCodes } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm } from './support/flows';
+import { getControl, getField, submitForm, submitTagCode } from './support/flows';
 import { signIn } from './support/signIn';
 
 test(
@@ -54,8 +55,8 @@ test('a scaffold is added with a scanned tag, and then edited', async ({
   camera,
 }) => {
   const project = await createProject(manager);
-  const [{ code }] = (await manager.get('/sync/tags')).body.tags;
-  await camera.showQrCodes(`tag:${code}`);
+  const [tagCode] = await createTagCodes(manager, 1);
+  await camera.showQrCodes(getTagPayload(tagCode));
   await signIn(page, manager, `/projects/${project.id}`);
 
   await getControl(page, 'Add scaffold').click();
@@ -66,12 +67,11 @@ test('a scaffold is added with a scanned tag, and then edited', async ({
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('S-07');
   await getControl(page, 'More actions').click();
   await getControl(page, /^Edit scaffold/).click();
-  await getField(page, 'Location').fill('Stair tower');
-  await getControl(page, 'Save scaffold').click();
+  await submitForm(page, { Location: 'Stair tower' }, 'Save scaffold');
   await getControl(page, 'Back').click();
 
   await expect(getControl(page, /^S-07/)).toContainText('Stair tower');
-  expect((await manager.get(`/tags/${code}`)).body.scaffold.ref).toBe('S-07');
+  expect((await manager.get(`/tags/${tagCode}`)).body.scaffold.ref).toBe('S-07');
 });
 
 test("an edit keeps a colleague's change to another field", async ({ page, manager }) => {
@@ -91,8 +91,7 @@ test('a form asks before closing during a save, and keeps its content when that 
 }) => {
   await signIn(page, manager, '/projects/new');
   const pendingRoute = new Promise((resolve) => void page.route('**/api/projects', resolve));
-  await getField(page, 'Project name').fill('Canal Wharf');
-  await getControl(page, 'Save project').click();
+  await submitForm(page, { 'Project name': 'Canal Wharf' }, 'Save project');
   const route = await pendingRoute;
 
   await getControl(page, 'Close').click();
@@ -107,28 +106,28 @@ test('a tag scanned before any project exists leads through the project to its s
   page,
   manager,
 }) => {
-  const [{ code }] = (await manager.get('/sync/tags')).body.tags;
+  const [tagCode] = await createTagCodes(manager, 1);
   await signIn(page, manager, '/scan');
-  await submitForm(page, { 'Tag code': code }, 'Look up tag');
+  await submitTagCode(page, tagCode);
   await getControl(page, 'Link to new scaffold').click();
   await getControl(page, 'Add project').click();
   await submitForm(page, { 'Project name': 'Canal Wharf' }, 'Save project');
   await submitForm(page, { Reference: 'S-01' }, 'Save scaffold');
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('S-01');
-  expect((await manager.get(`/tags/${code}`)).body.state).toBe('linked');
+  expect((await manager.get(`/tags/${tagCode}`)).body.state).toBe('linked');
 });
 
 test('a tag cached as unassigned opens the scaffold that a colleague has linked it to', async ({
   page,
   manager,
 }) => {
-  const [{ code }] = (await manager.get('/sync/tags')).body.tags;
+  const [tagCode] = await createTagCodes(manager, 1);
   await signIn(page, manager);
   await page.route('**/api/sync/tags', (route) => route.abort());
-  await createScaffold(manager, { tagCode: code });
+  await createScaffold(manager, { tagCode });
   await getControl(page, 'Scan').click();
-  await submitForm(page, { 'Tag code': code }, 'Look up tag');
+  await submitTagCode(page, tagCode);
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('S-01');
 });

@@ -4,7 +4,7 @@ import { getControl } from './support/flows';
 import { signIn, submitSignInForm } from './support/signIn';
 
 test(
-  'each screen has a URL and a title, and Back retraces them',
+  'each screen has a URL and a title, and Back opens them in reverse order',
   { tag: '@desktop' },
   async ({ page, manager }) => {
     const scaffold = await createScaffold(manager);

@@ -4,7 +4,7 @@ import { test as baseTest } from '@playwright/test';
 import { getTagPayload } from '@putlog/domain';
 import { createProject, createScaffold, createTagCodes } from '@putlog/server/test/scaffolds';
 import { createServerEnvironment, startServerProcess } from '@putlog/server/test/serverProcess';
-import { DEMO_LOGINS, DEMO_PASSWORD } from '../dev/demo/logins';
+import { DEMO_CREDENTIALS } from '../dev/demo/logins';
 import { expect, test as appTest } from './support/fixtures';
 import {
   getControl,
@@ -12,6 +12,7 @@ import {
   linkToNewScaffold,
   saveCleanInspection,
   signUp,
+  waitForServiceWorker,
 } from './support/flows';
 import { REPOSITORY_DIRECTORY, WEB_DIRECTORY } from './support/paths';
 import { signIn } from './support/signIn';
@@ -62,7 +63,7 @@ test('signs up, scans and inspects with no console error and no request to anoth
   expect([...origins]).toEqual([server.url]);
 });
 
-test('starts, scans and draws its fonts from the service worker while the server is down', async ({
+test('starts, scans and loads its fonts from the service worker while the server is down', async ({
   page,
   context,
   server,
@@ -72,7 +73,7 @@ test('starts, scans and draws its fonts from the service worker while the server
   const scaffold = await createScaffold(manager);
   await camera.showQrCodes(getTagPayload(scaffold.currentTagCode));
   await signIn(page, manager);
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await waitForServiceWorker(page);
   await server.stop('SIGKILL');
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
 
@@ -98,8 +99,8 @@ baseTest('the web bundle has no demo login and no module from dev/', async () =>
     );
 
   const code = (await readAssets('.js')).join('');
-  const demoValues = [DEMO_PASSWORD, ...DEMO_LOGINS.map(({ email }) => email)];
-  expect(demoValues.filter((value) => code.includes(value))).toEqual([]);
+  expect(code).toContain('Putlog');
+  expect(DEMO_CREDENTIALS.filter((value) => code.includes(value))).toEqual([]);
 
   const topLevelDirectories = (await readAssets('.js.map'))
     .flatMap((sourceMap) => JSON.parse(sourceMap).sources)

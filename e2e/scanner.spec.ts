@@ -2,7 +2,7 @@ import { getTagPayload } from '@putlog/domain';
 import { signUpCompany } from '@putlog/server/test/accounts';
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm } from './support/flows';
+import { getControl, getField, submitTagCode } from './support/flows';
 import { signIn } from './support/signIn';
 
 const getScaffoldHeading = (page, name = 'S-01') => page.getByRole('heading', { name });
@@ -12,11 +12,14 @@ test('a tag beside a foreign QR code causes one lookup, and scanning resumes aft
   manager,
   camera,
 }) => {
-  const first = await createScaffold(manager);
-  const second = await createScaffold(manager, { ref: 'S-02', projectId: first.projectId });
+  const firstScaffold = await createScaffold(manager);
+  const secondScaffold = await createScaffold(manager, {
+    ref: 'S-02',
+    projectId: firstScaffold.projectId,
+  });
   const lookupCodes = [];
   page.on('request', (request) => lookupCodes.push(...request.url().split('/api/tags/').slice(1)));
-  await camera.showQrCodes('https://example.com/hire', getTagPayload(first.currentTagCode));
+  await camera.showQrCodes('https://example.com/hire', getTagPayload(firstScaffold.currentTagCode));
   await signIn(page, manager);
   const streams = await page.evaluateHandle(() => {
     const { mediaDevices } = navigator;
@@ -34,11 +37,13 @@ test('a tag beside a foreign QR code causes one lookup, and scanning resumes aft
   await expect
     .poll(() => streams.evaluate((list) => list.map(({ active }) => active)))
     .toEqual([false]);
-  await camera.showQrCodes(getTagPayload(second.currentTagCode));
+  await camera.showQrCodes(getTagPayload(secondScaffold.currentTagCode));
   await page.goBack();
 
   await expect(getScaffoldHeading(page, 'S-02')).toBeVisible();
-  await expect.poll(() => lookupCodes).toEqual([first.currentTagCode, second.currentTagCode]);
+  await expect
+    .poll(() => lookupCodes)
+    .toEqual([firstScaffold.currentTagCode, secondScaffold.currentTagCode]);
   await expect(page.getByText('Tag not recognised')).toHaveCount(0);
 });
 
@@ -116,13 +121,13 @@ test('every spelling of a typed code opens the same scaffold', async ({
   await signIn(page, manager);
   await getControl(page, 'Scan').click();
 
-  await submitForm(page, { 'Tag code': '7KQ2M' }, 'Look up tag');
+  await submitTagCode(page, '7KQ2M');
   await expect(getField(page, 'Tag code')).toHaveAccessibleDescription(
     'Enter the 10 letters and numbers printed on the tag',
   );
 
   for (const typedCode of [' 7kq2m-9xd01 ', 'TAG:7KQ2M9XD01', '7KQ2M 9XDOl']) {
-    await submitForm(page, { 'Tag code': typedCode }, 'Look up tag');
+    await submitTagCode(page, typedCode);
     await expect(getScaffoldHeading(page)).toBeVisible();
     await page.goBack();
   }

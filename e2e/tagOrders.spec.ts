@@ -1,6 +1,7 @@
 import { shipTagOrder } from '@putlog/server/modules/tagOrders/shipTagOrder';
 import { addMember } from '@putlog/server/test/accounts';
 import { expect, test } from './support/fixtures';
+import { getControl, getField } from './support/flows';
 import { signIn } from './support/signIn';
 
 test('an inspector orders tags and sees the order go from Requested to Shipped', async ({
@@ -9,15 +10,15 @@ test('an inspector orders tags and sees the order go from Requested to Shipped',
   manager,
 }) => {
   await signIn(page, await addMember(server, manager), '/settings/tag-orders');
-  const quantityField = page.getByRole('textbox', { name: 'Number of tags' });
-  const addressField = page.getByRole('textbox', { name: 'Delivery address' });
+  const quantityField = getField(page, 'Number of tags');
+  const addressField = getField(page, 'Delivery address');
   await quantityField.fill('5000');
   await addressField.fill('12 Quay Street\nLeeds');
-  await page.getByRole('button', { name: 'Order tags' }).click();
+  await getControl(page, 'Order tags').click();
   await expect(page.getByText('Enter a number of tags from 1 to 1,000')).toBeVisible();
 
   await quantityField.fill(' 1,000 ');
-  await page.getByRole('button', { name: 'Order tags' }).dblclick();
+  await getControl(page, 'Order tags').dblclick();
   await expect(page.getByText('Requested')).toBeVisible();
   await expect(addressField).toHaveValue('');
   const { items } = (await manager.get('/tag-orders')).body;

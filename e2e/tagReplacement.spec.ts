@@ -8,20 +8,18 @@ import {
 } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
 import {
+  confirmDialog,
   getControl,
   getField,
+  getHistoryList,
   getStatusPanel,
   linkToNewScaffold,
-  submitForm,
+  submitTagCode,
 } from './support/flows';
 import { signIn } from './support/signIn';
 
-function enterTagCode(page, tagCode) {
-  return submitForm(page, { 'Tag code': tagCode }, 'Look up tag');
-}
-
 function getHistoryEntries(page, text) {
-  return page.getByRole('list', { name: 'History' }).getByText(text);
+  return getHistoryList(page).getByText(text);
 }
 
 test(
@@ -39,12 +37,11 @@ test(
     await getControl(page, 'Scan new tag').click();
     await expect(getField(page, 'New tag code')).toHaveValue(formatTagCode(newTagCode));
     await getControl(page, 'Continue').click();
-    const dialog = page.getByRole('dialog');
     const printedCodes = [scaffold.currentTagCode, newTagCode].map(formatTagCode);
-    await expect(dialog).toContainText(
+    await expect(page.getByRole('dialog')).toContainText(
       new RegExp(['S-01', 'Riverside Block A', ...printedCodes].join('.*')),
     );
-    await dialog.getByRole('button', { name: 'Replace tag' }).click();
+    await confirmDialog(page, 'Replace tag');
     await expect(getHistoryEntries(page, 'Tag replaced: lost')).toBeVisible();
 
     await page.goto('/scan');
@@ -55,7 +52,7 @@ test(
   },
 );
 
-test("a scanned spare tag replaces a tag, and a colleague's later replacement corrects the next scan", async ({
+test("a scanned unassigned tag replaces a tag, and a colleague's later replacement corrects the next scan", async ({
   page,
   server,
   manager,
@@ -65,19 +62,19 @@ test("a scanned spare tag replaces a tag, and a colleague's later replacement co
   const [secondCode, thirdCode] = await createTagCodes(manager, 2);
   await signIn(page, manager, '/scan');
 
-  await enterTagCode(page, secondCode);
+  await submitTagCode(page, secondCode);
   await getControl(page, 'Link to existing scaffold (replacement)').click();
   await getControl(page, /^S-01/).click();
   await page.getByRole('radio', { name: 'Damaged' }).click();
   await getControl(page, 'Continue').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Replace tag' }).click();
+  await confirmDialog(page, 'Replace tag');
   await getControl(page, 'Show older').click();
   await expect(getHistoryEntries(page, 'Inspected: Safe')).toHaveCount(21);
 
   await page.route('**/api/sync/tags', (route) => route.abort());
   await replaceTag(manager, (await manager.get(`/scaffolds/${scaffold.id}`)).body, thirdCode);
   await getControl(page, 'Back').click();
-  await enterTagCode(page, secondCode);
+  await submitTagCode(page, secondCode);
   await expect(page.getByText('This tag was retired')).toBeVisible();
 });
 
@@ -89,14 +86,14 @@ test('a dismantled scaffold keeps its history, and its tag links to a new scaffo
   const scaffold = await createScaffold(manager);
   await recordInspection(server, manager, scaffold);
   await signIn(page, manager, '/scan');
-  await enterTagCode(page, scaffold.currentTagCode);
+  await submitTagCode(page, scaffold.currentTagCode);
 
   await getControl(page, 'More actions').click();
   await getControl(page, /^Mark dismantled/).click();
   await getControl(page, 'Mark dismantled').click();
   await expect(getHistoryEntries(page, 'Marked dismantled')).toBeVisible();
   await getControl(page, 'Back').click();
-  await enterTagCode(page, scaffold.currentTagCode);
+  await submitTagCode(page, scaffold.currentTagCode);
   await linkToNewScaffold(page, 'S-02');
   await expect(getStatusPanel(page)).toContainText('Not inspected yet');
 

@@ -3,6 +3,7 @@ import { readPdfPages } from '@putlog/server/test/documents';
 import { createScaffold, createTagCodes, replaceTag } from '@putlog/server/test/scaffolds';
 import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
+import { getControl, getField } from './support/flows';
 import { signIn } from './support/signIn';
 
 const TAG_CODE_PATTERN = /\w{5}-\w{5}/g;
@@ -19,17 +20,17 @@ test(
   async ({ page, manager }) => {
     await signIn(page, manager, '/tags');
 
-    await page.getByRole('button', { name: 'Print tags' }).click();
+    await getControl(page, 'Print tags').click();
     const firstSheet = await downloadTagSheet(page);
     expect(firstSheet.map((codes) => codes.length)).toEqual([8, 8, 8]);
 
-    await page.getByRole('button', { name: 'Generate tags' }).click();
-    const quantityField = page.getByRole('textbox', { name: 'Number of tags' });
+    await getControl(page, 'Generate tags').click();
+    const quantityField = getField(page, 'Number of tags');
     await quantityField.fill('1001');
     await quantityField.press('Enter');
     await expect(page.getByText('Enter a number of tags from 1 to 1,000')).toBeVisible();
     await quantityField.fill('10');
-    await page.getByRole('button', { name: 'Generate', exact: true }).click();
+    await getControl(page, 'Generate').click();
     await expect(page.getByText('10 new tags ready')).toBeVisible();
     await page.getByRole('radio', { name: 'Letter' }).click();
     const batchSheet = await downloadTagSheet(page);
@@ -51,6 +52,7 @@ test('finds a tag among 1,024 by state, partial code or scaffold, and opens it',
   const listedCodes = page.getByText(/^\w{5}-\w{5}$/);
 
   await expect(page.getByRole('radio', { name: 'Spare 1,022' })).toBeVisible();
+  await expect(listedCodes.first()).toBeVisible();
   expect(await listedCodes.count()).toBeLessThan(100);
 
   await page.getByRole('radio', { name: 'Retired 1' }).click();
@@ -69,10 +71,10 @@ test('finds a tag among 1,024 by state, partial code or scaffold, and opens it',
   await expect(
     page.getByRole('img', { name: `QR code of tag ${formatTagCode(linkedCode)}` }),
   ).toBeVisible();
-  await page.getByRole('button', { name: 'Print this tag' }).click();
+  await getControl(page, 'Print this tag').click();
   expect(await downloadTagSheet(page)).toEqual([[formatTagCode(linkedCode)]]);
 
   await listedCodes.click();
-  await page.getByRole('button', { name: 'Open scaffold' }).click();
+  await getControl(page, 'Open scaffold').click();
   await expect(page).toHaveURL(`/scaffolds/${scaffold.id}`);
 });

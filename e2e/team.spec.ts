@@ -1,7 +1,8 @@
-import { expect, test } from './support/fixtures';
-import { signIn, submitSignInForm } from './support/signIn';
 import { DAY_MS } from '@putlog/domain';
 import { addMember, createEmailAddress, TEST_PASSWORD } from '@putlog/server/test/accounts';
+import { expect, test } from './support/fixtures';
+import { getControl, getField, submitForm } from './support/flows';
+import { signIn, submitSignInForm } from './support/signIn';
 
 test(
   'hides Team and Billing from an inspector, and refuses their URLs',
@@ -26,14 +27,12 @@ test('invites a member, who joins once through the link', async ({
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, manager, '/team');
-  await page.getByRole('button', { name: 'Invite member' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(manager.user.email);
-  await page.getByRole('button', { name: 'Send invite' }).click();
+  await getControl(page, 'Invite member').click();
+  await submitForm(page, { Email: manager.user.email }, 'Send invite');
   await expect(page.getByText('This person already has an account in your team')).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'Email' }).fill(' New.Inspector@Example.com ');
-  await page.getByRole('button', { name: 'Send invite' }).click();
-  await page.getByRole('button', { name: 'Copy link' }).click();
+  await submitForm(page, { Email: ' New.Inspector@Example.com ' }, 'Send invite');
+  await getControl(page, 'Copy link').click();
   await expect(page.getByText('Link copied')).toBeVisible();
   const inviteUrl = await page.evaluate(() => navigator.clipboard.readText());
   expect(await server.getSentEmails()).toMatchObject([
@@ -43,9 +42,11 @@ test('invites a member, who joins once through the link', async ({
   await page.goto(inviteUrl);
   await expect(page.getByRole('heading', { name: 'Join Test Scaffolding' })).toBeVisible();
   await expect(page.getByText(`You are signed in as ${manager.user.email}`)).toBeVisible();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('New Inspector');
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Accept invite' }).click();
+  await submitForm(
+    page,
+    { 'Your name': 'New Inspector', Password: TEST_PASSWORD },
+    'Accept invite',
+  );
   await page.getByRole('link', { name: 'Settings' }).click();
   await expect(page.getByText('Inspector · new.inspector@example.com')).toBeVisible();
 
@@ -69,8 +70,8 @@ test('explains an incomplete or expired invite link, which works once resent', a
 
   await manager.post('/invites', request);
   await page.reload();
-  await page.getByRole('textbox', { name: 'Your name' }).fill('New Inspector');
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+  await getField(page, 'Your name').fill('New Inspector');
+  await getField(page, 'Password').fill(TEST_PASSWORD);
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 });
@@ -82,16 +83,16 @@ test('resends and revokes an invite', async ({ page, server, manager }) => {
   await signIn(page, manager, '/team');
 
   await page.getByRole('button', { name: email }).click();
-  await page.getByRole('button', { name: 'Resend invite' }).click();
+  await getControl(page, 'Resend invite').click();
   await expect(page.getByText('Invite sent again')).toBeVisible();
   expect(await server.getSentEmails()).toHaveLength(2);
-  await page.getByRole('button', { name: 'Revoke invite' }).click();
-  await page.getByRole('button', { name: 'Revoke', exact: true }).click();
+  await getControl(page, 'Revoke invite').click();
+  await getControl(page, 'Revoke').click();
   await expect(page.getByText('It is just you so far')).toBeVisible();
 
   await page.goto(inviteUrl);
   await expect(page.getByText('Ask your manager to invite you again.')).toBeVisible();
-  await page.getByRole('link', { name: 'Go to Dashboard' }).click();
+  await getControl(page, 'Go to Dashboard').click();
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 });
 
@@ -106,20 +107,20 @@ test(
     async function changeRole(row, roleLabel) {
       await row.click();
       await page.getByRole('radio', { name: roleLabel }).click();
-      await page.getByRole('button', { name: 'Change role' }).click();
+      await getControl(page, 'Change role').click();
     }
 
     await inspectorRow.click();
-    await page.getByRole('button', { name: 'Deactivate member' }).click();
-    await page.getByRole('button', { name: 'Deactivate', exact: true }).click();
+    await getControl(page, 'Deactivate member').click();
+    await getControl(page, 'Deactivate').click();
     await expect(inspectorRow).toContainText('Deactivated');
     await inspectorRow.click();
-    await page.getByRole('button', { name: 'Reactivate member' }).click();
+    await getControl(page, 'Reactivate member').click();
     await expect(inspectorRow).toContainText('Active');
 
     await changeRole(managerRow, 'Inspector');
     await expect(page.getByText('Your company needs one active manager.')).toBeVisible();
-    await page.getByRole('button', { name: 'Close' }).click();
+    await getControl(page, 'Close').click();
     await changeRole(inspectorRow, 'Manager');
     await expect(inspectorRow).toContainText('Manager');
     await changeRole(managerRow, 'Inspector');

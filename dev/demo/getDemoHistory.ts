@@ -62,9 +62,9 @@ export function getDemoHistory(
 
   const createHistoryDueIn = (hourCount: number): DemoHistory =>
     createWeeklyHistory(now + hourCount * HOUR_MS - WEEK_MS, 2);
-  const roundTime = getLocalTime(project.roundDaysAgo, 8, scaffoldIndex * 17);
-  const routineHistory = createWeeklyHistory(roundTime, scaffoldIndex % 4 === 0 ? 1 : 0);
-  if (project.archived) return { ...routineHistory, dismantledAt: roundTime + 3 * DAY_MS };
+  const inspectionTime = getLocalTime(project.inspectionAgeDays, 8, scaffoldIndex * 17);
+  const routineHistory = createWeeklyHistory(inspectionTime, scaffoldIndex % 4 === 0 ? 1 : 0);
+  if (project.archived) return { ...routineHistory, dismantledAt: inspectionTime + 3 * DAY_MS };
 
   switch (project.scaffolds[scaffoldIndex]?.ref) {
     case 'S-01':

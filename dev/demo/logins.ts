@@ -13,3 +13,6 @@ export const DEMO_INSPECTOR = {
 };
 
 export const DEMO_LOGINS = [DEMO_MANAGER, DEMO_INSPECTOR];
+
+/** The strings that no release bundle may contain. */
+export const DEMO_CREDENTIALS = [DEMO_PASSWORD, ...DEMO_LOGINS.map(({ email }) => email)];

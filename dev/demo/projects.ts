@@ -1,8 +1,8 @@
 import type { CreateProjectRequest } from '@putlog/domain';
 
 export interface DemoProject extends CreateProjectRequest {
-  /** The age of the latest weekly inspection round. */
-  roundDaysAgo: number;
+  /** The age of the latest weekly inspections. */
+  inspectionAgeDays: number;
   scaffolds: { ref: string; location: string }[];
 }
 
@@ -21,7 +21,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     address: '12 Riverside Walk, Leeds',
     lat: 53.79391,
     lng: -1.53872,
-    roundDaysAgo: 3,
+    inspectionAgeDays: 3,
     scaffolds: createScaffolds('S', [
       'North elevation',
       'East elevation',
@@ -51,7 +51,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     address: 'Wharf Approach, Shipley',
     lat: 53.83541,
     lng: -1.77823,
-    roundDaysAgo: 2,
+    inspectionAgeDays: 2,
     scaffolds: createScaffolds('T', [
       'Warehouse, canal side',
       'Warehouse, yard side',
@@ -76,7 +76,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     address: 'Mill Lane, Wakefield',
     lat: 53.68331,
     lng: -1.49768,
-    roundDaysAgo: 5,
+    inspectionAgeDays: 5,
     scaffolds: [
       ...createScaffolds('H', [
         'Main hall, front',
@@ -96,7 +96,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     address: '41 to 55 Station Road, York',
     lat: 53.95797,
     lng: -1.09318,
-    roundDaysAgo: 1,
+    inspectionAgeDays: 1,
     scaffolds: createScaffolds('G', [
       'Gable end',
       'Numbers 41 to 47, front',
@@ -114,7 +114,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
     clientAddress: '1 Example Way, Leeds',
     address: 'Maltings Yard, Selby',
     archived: true,
-    roundDaysAgo: 12,
+    inspectionAgeDays: 12,
     scaffolds: createScaffolds('M', ['Kiln roof', 'Yard elevation']),
   },
 ];

@@ -11,7 +11,7 @@ import {
 import { createServer } from '@putlog/server/createServer';
 import type { ServerDependencies } from '@putlog/server/dependencies';
 import { runHourlyJob } from '@putlog/server/jobs/runHourlyJob';
-import { createPictureSource } from './createPictureSource';
+import { createPhotoGenerator } from './createPhotoGenerator';
 import { type DemoInspection, getDemoHistory } from './getDemoHistory';
 import { DEMO_PROJECTS, type DemoProject } from './projects';
 import { type DemoTeam, seedDemoTeam } from './seedDemoTeam';
@@ -19,18 +19,18 @@ import { type DemoTeam, seedDemoTeam } from './seedDemoTeam';
 interface SeedContext extends DemoTeam {
   now: number;
   unassignedTagCodes: string[];
-  getNextPicture: () => Blob;
+  getNextPhoto: () => Blob;
 }
 
 interface SeedStep {
   time: number;
-  run: () => Promise<unknown>;
+  runStep: () => Promise<unknown>;
 }
 
 async function seedInspection(
-  { callAsInspector, getNextPicture }: SeedContext,
+  { requestAsInspector, getNextPhoto }: SeedContext,
   target: Pick<Project, 'lat' | 'lng'> & { scaffoldId: string },
-  { time, result = 'safe', untickedItems = [], photoCount = 0, ...findings }: DemoInspection,
+  { time, result = 'safe', untickedItems = [], photoCount = 0, ...notes }: DemoInspection,
 ): Promise<void> {
   const id = randomUUID();
   const inspectedAt = toTimestamp(time);
@@ -38,34 +38,34 @@ async function seedInspection(
   const checklist = Object.fromEntries(
     CHECKLIST_ITEMS.map((item) => [item, !untickedItems.includes(item)]),
   );
-  const inspection = { id, result, checklist, inspectedAt, photoIds, ...target, ...findings };
-  await callAsInspector('POST', '/inspections', inspection);
+  const inspection = { id, result, checklist, inspectedAt, photoIds, ...target, ...notes };
+  await requestAsInspector('POST', '/inspections', inspection);
   await Promise.all(
     photoIds.map((photoId) => {
       const formData = new FormData();
       formData.append('id', photoId);
       formData.append('takenAt', inspectedAt);
-      formData.append('file', getNextPicture(), 'photo.jpg');
-      return callAsInspector('POST', `/inspections/${id}/photos`, formData);
+      formData.append('file', getNextPhoto(), 'photo.jpg');
+      return requestAsInspector('POST', `/inspections/${id}/photos`, formData);
     }),
   );
 }
 
 /** Creates the project, and returns the steps that create its scaffolds and their history. */
 async function seedProject(context: SeedContext, demoProject: DemoProject): Promise<SeedStep[]> {
-  const { callAsManager, callAsInspector, unassignedTagCodes, now } = context;
-  const { scaffolds, roundDaysAgo, archived, ...fields } = demoProject;
-  const { id: projectId, lat, lng } = await callAsManager<Project>('POST', '/projects', fields);
+  const { requestAsManager, requestAsInspector, unassignedTagCodes, now } = context;
+  const { scaffolds, inspectionAgeDays, archived, ...fields } = demoProject;
+  const { id: projectId, lat, lng } = await requestAsManager<Project>('POST', '/projects', fields);
   const steps: SeedStep[] = [];
-  const addStep = (time: number | undefined, run: SeedStep['run']): void => {
-    if (time !== undefined) steps.push({ time, run });
+  const addStep = (time: number | undefined, runStep: SeedStep['runStep']): void => {
+    if (time !== undefined) steps.push({ time, runStep });
   };
 
   scaffolds.forEach((details, index) => {
     const history = getDemoHistory(demoProject, index, now);
     let scaffold: Scaffold;
     addStep(history.createdAt, async () => {
-      scaffold = await callAsManager('POST', '/scaffolds', {
+      scaffold = await requestAsManager('POST', '/scaffolds', {
         ...details,
         projectId,
         description: `Tube and fitting, ${4 - (index % 3)} lifts, general purpose`,
@@ -78,7 +78,7 @@ async function seedProject(context: SeedContext, demoProject: DemoProject): Prom
       );
     }
     addStep(history.tagReplacedAt, () =>
-      callAsInspector('POST', '/tags/replace', {
+      requestAsInspector('POST', '/tags/replace', {
         scaffoldId: scaffold.id,
         currentTagId: scaffold.currentTagId,
         newTagCode: unassignedTagCodes.pop(),
@@ -86,10 +86,11 @@ async function seedProject(context: SeedContext, demoProject: DemoProject): Prom
       }),
     );
     addStep(history.dismantledAt, () =>
-      callAsManager('POST', `/scaffolds/${scaffold.id}/dismantle`),
+      requestAsManager('POST', `/scaffolds/${scaffold.id}/dismantle`),
     );
   });
-  if (archived) addStep(now, () => callAsManager('PATCH', `/projects/${projectId}`, { archived }));
+  if (archived)
+    addStep(now, () => requestAsManager('PATCH', `/projects/${projectId}`, { archived }));
   return steps;
 }
 
@@ -100,20 +101,20 @@ export async function seedDemoCompany(dependencies: ServerDependencies): Promise
   const replayDependencies = { ...dependencies, clock: { now: () => new Date(replayTime) } };
   const server = createServer(replayDependencies);
 
-  const [team, getNextPicture] = await Promise.all([seedDemoTeam(server), createPictureSource()]);
+  const [team, getNextPhoto] = await Promise.all([seedDemoTeam(server), createPhotoGenerator()]);
   replayTime = now - 30 * DAY_MS;
-  await team.callAsManager('POST', '/tag-batches', { quantity: 40 });
-  const { tags } = await team.callAsManager<Snapshot>('GET', '/sync/tags');
-  const context = { ...team, now, getNextPicture, unassignedTagCodes: tags.map((tag) => tag.code) };
+  await team.requestAsManager('POST', '/tag-batches', { quantity: 40 });
+  const { tags } = await team.requestAsManager<Snapshot>('GET', '/sync/tags');
+  const context = { ...team, now, getNextPhoto, unassignedTagCodes: tags.map((tag) => tag.code) };
 
   const steps: SeedStep[] = [];
   for (const project of DEMO_PROJECTS) steps.push(...(await seedProject(context, project)));
   for (const hoursAgo of [26.5, 13, 1]) {
-    steps.push({ time: now - hoursAgo * HOUR_MS, run: () => runHourlyJob(replayDependencies) });
+    steps.push({ time: now - hoursAgo * HOUR_MS, runStep: () => runHourlyJob(replayDependencies) });
   }
   for (const step of steps.sort((first, second) => first.time - second.time)) {
     replayTime = step.time;
-    await step.run();
+    await step.runStep();
   }
   await server.close();
 }

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createDemoClient, type DemoClient } from './createDemoClient';
 import { DEMO_INSPECTOR, DEMO_MANAGER, DEMO_PASSWORD } from './logins';
 
-export type DemoTeam = Record<'callAsManager' | 'callAsInspector', DemoClient>;
+export type DemoTeam = Record<'requestAsManager' | 'requestAsInspector', DemoClient>;
 
 /** Creates the company with a manager, an inspector and one open invite. */
 export async function seedDemoTeam(server: FastifyInstance): Promise<DemoTeam> {
@@ -14,22 +14,22 @@ export async function seedDemoTeam(server: FastifyInstance): Promise<DemoTeam> {
   ): Promise<DemoClient> {
     const payload = { name, email, password: DEMO_PASSWORD, ...fields };
     const { accessToken } = await createDemoClient(server)<SessionResponse>('POST', path, payload);
-    const callApi = createDemoClient(server, accessToken);
-    await callApi('PATCH', '/me', { jobTitle });
-    return callApi;
+    const sendRequest = createDemoClient(server, accessToken);
+    await sendRequest('PATCH', '/me', { jobTitle });
+    return sendRequest;
   }
 
-  const callAsManager = await createAccount('/auth/signup', DEMO_MANAGER, {
+  const requestAsManager = await createAccount('/auth/signup', DEMO_MANAGER, {
     companyName: 'Demo Scaffolding Ltd',
     timeZone: DEFAULT_TIME_ZONE,
   });
   const inviteInspector = (email: string): Promise<{ inviteUrl: string }> =>
-    callAsManager('POST', '/invites', { email, role: 'inspector' });
+    requestAsManager('POST', '/invites', { email, role: 'inspector' });
 
   const { inviteUrl } = await inviteInspector(DEMO_INSPECTOR.email);
-  const callAsInspector = await createAccount('/auth/invite/accept', DEMO_INSPECTOR, {
+  const requestAsInspector = await createAccount('/auth/invite/accept', DEMO_INSPECTOR, {
     token: inviteUrl.split('/').at(-1),
   });
   await inviteInspector('demo.starter@example.com');
-  return { callAsManager, callAsInspector };
+  return { requestAsManager, requestAsInspector };
 }

@@ -1,11 +1,10 @@
 // Fails when a release bundle written by app/scripts/bundleNative.mjs holds anything from dev/.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { DEMO_LOGINS, DEMO_PASSWORD } from '../demo/logins';
+import { DEMO_CREDENTIALS } from '../demo/logins';
 
 const rootDirectory = path.resolve(import.meta.dirname, '../..');
 const devDirectories = ['dev/', 'app/dev/'].map((directory) => path.join(rootDirectory, directory));
-const demoCredentials = [DEMO_PASSWORD, ...DEMO_LOGINS.map(({ email }) => email)];
 
 for (const platform of ['android', 'ios']) {
   const bundlePath = path.join(rootDirectory, 'app', platform, 'dist/index.bundle');
@@ -18,7 +17,7 @@ for (const platform of ['android', 'ios']) {
 
   const violations = [
     ...sources.filter((source) => devDirectories.some((directory) => source.startsWith(directory))),
-    ...demoCredentials.filter((credential) => bundle.includes(credential)),
+    ...DEMO_CREDENTIALS.filter((credential) => bundle.includes(credential)),
   ];
   if (violations.length > 0) {
     throw new Error(

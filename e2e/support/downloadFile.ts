@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { getControl } from './flows';
 
 /** Clicks the button `buttonName` and returns the file that the browser saves. */
 export async function downloadFile(page: Page, buttonName: string) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: buttonName }).click(),
+    getControl(page, buttonName).click(),
   ]);
   return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
 }

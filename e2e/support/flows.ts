@@ -18,6 +18,10 @@ export function getStatusPanel(screen: Screen) {
   return screen.getByRole('region', { name: 'Status' });
 }
 
+export function getHistoryList(screen: Screen) {
+  return screen.getByRole('list', { name: 'History' });
+}
+
 export async function submitForm(
   screen: Screen,
   valuesByLabel: Record<string, string>,
@@ -26,6 +30,29 @@ export async function submitForm(
   for (const [label, value] of Object.entries(valuesByLabel))
     await getField(screen, label).fill(value);
   await getControl(screen, submitLabel).click();
+}
+
+export function submitTagCode(screen: Screen, tagCode: string) {
+  return submitForm(screen, { 'Tag code': tagCode }, 'Look up tag');
+}
+
+export function confirmDialog(screen: Screen, buttonName: string) {
+  return screen.getByRole('dialog').getByRole('button', { name: buttonName }).click();
+}
+
+/** Adds each of `buffers` to the open inspection form as a JPEG file. */
+export async function addPhotos(page: Page, buffers: Buffer[]) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getControl(page, 'Add photos').click(),
+  ]);
+  await fileChooser.setFiles(
+    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+  );
+}
+
+export function waitForServiceWorker(page: Page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
 /** Signs up on the open Sign in screen, and returns the new manager's API client. */

@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '@putlog/server/test/accounts';
+import { submitForm } from './flows';
 
 export async function submitSignInForm(page: Page, email: string, password = TEST_PASSWORD) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await submitForm(page, { Email: email, Password: password }, 'Sign in');
 }
 
 /** Signs `account` in through the form, waits for the first sync, then opens `path`. */

@@ -1,3 +1,4 @@
+import { DEFAULT_TIME_ZONE } from '@putlog/domain';
 import { createEmitter } from '../../../app/src/platform/createEmitter';
 import type {
   Connectivity,
@@ -32,19 +33,13 @@ export function createFakeConnectivity(): FakeConnectivity {
 /** Runs at the speed of the system clock, `offsetMs` ahead of it. */
 export interface FakeDeviceClock extends DeviceClock {
   offsetMs: number;
-  timeZone: string;
-  setTime: (time: number) => void;
 }
 
 export function createFakeDeviceClock(): FakeDeviceClock {
   const clock: FakeDeviceClock = {
     offsetMs: 0,
-    timeZone: 'Europe/London',
     getTime: () => Date.now() + clock.offsetMs,
-    getTimeZone: () => clock.timeZone,
-    setTime: (time) => {
-      clock.offsetMs = time - Date.now();
-    },
+    getTimeZone: () => DEFAULT_TIME_ZONE,
   };
   return clock;
 }

@@ -8,8 +8,6 @@ import type {
 
 export interface FakePushGateway extends PushGateway {
   permission: NotificationPermissionState;
-  /** The answer to the next permission prompt. */
-  promptResult: 'granted' | 'denied';
   shownNotifications: DeviceNotification[];
   scheduledNotifications: ScheduledNotification[];
   pressNotification(notification: DeviceNotification): void;
@@ -21,7 +19,6 @@ export function createFakePushGateway(): FakePushGateway {
   const presses = createEmitter<string>();
   const gateway: FakePushGateway = {
     permission: 'undetermined',
-    promptResult: 'granted',
     shownNotifications: [],
     scheduledNotifications: [],
     onMessage: messages.subscribe,
@@ -29,7 +26,7 @@ export function createFakePushGateway(): FakePushGateway {
     pressNotification: ({ path }) => presses.emit(path),
     permissionState: () => Promise.resolve(gateway.permission),
     register: () => {
-      if (gateway.permission === 'undetermined') gateway.permission = gateway.promptResult;
+      if (gateway.permission === 'undetermined') gateway.permission = 'granted';
       return Promise.resolve(gateway.permission === 'granted' ? 'poll:fake' : null);
     },
     showNotification: (notification) => {

@@ -16,7 +16,7 @@ import {
   FRAME_READY_EVENT,
   type FrameControls,
 } from './frameControls';
-import { createSamplePhotoUri, getPictureUri } from './samplePhotos';
+import { createSamplePhotoUri, getSvgDataUri } from './samplePhotos';
 
 const SCANNER_PATH = '/scan';
 const PREVIEW_STYLE = {
@@ -31,7 +31,7 @@ export function createFrameServices(): PlatformServices {
   const webServices = createWebServices(FRAME_NAME);
   const connectivity = createFakeConnectivity();
   const qrScanner = createFakeQrScanner(
-    <img src={getPictureUri(1)} alt="" style={PREVIEW_STYLE} />,
+    <img src={getSvgDataUri(1)} alt="" style={PREVIEW_STYLE} />,
   );
 
   const controls: FrameControls = {

@@ -1,15 +1,15 @@
-import { drawScaffoldPicture } from '../../demo/drawScaffoldPicture';
+import { drawScaffoldSvg } from '../../demo/drawScaffoldSvg';
 
 let photoCount = 0;
 
-export function getPictureUri(variantIndex: number): string {
-  return `data:image/svg+xml,${encodeURIComponent(drawScaffoldPicture(variantIndex))}`;
+export function getSvgDataUri(variantIndex: number): string {
+  return `data:image/svg+xml,${encodeURIComponent(drawScaffoldSvg(variantIndex))}`;
 }
 
-/** Returns the next demo picture as a JPEG data URI. */
+/** Returns the next demo photo as a JPEG data URI. */
 export async function createSamplePhotoUri(): Promise<string> {
   const image = new Image();
-  image.src = getPictureUri(photoCount++);
+  image.src = getSvgDataUri(photoCount++);
   await image.decode();
   const canvas = document.createElement('canvas');
   canvas.width = image.width;

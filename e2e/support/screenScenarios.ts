@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { DAY_MS } from '@putlog/domain';
+import { DAY_MS, getTagPayload } from '@putlog/domain';
 import { getControl, getField, saveCleanInspection } from './flows';
-import { seedTourCompany } from './seedTourCompany';
+import { seedScenarioCompany } from './seedScenarioCompany';
 import { signIn } from './signIn';
 
 /** Opens each path, then presses each control in turn, and yields a name after every step. */
-async function* visitPaths(page, stops) {
-  for (const [name, [path, ...controlNames]] of Object.entries(stops)) {
+async function* runSteps(page, stepsByName) {
+  for (const [name, [path, ...controlNames]] of Object.entries(stepsByName)) {
     await page.goto(path);
     await expect(page).not.toHaveTitle(/^(Putlog|Loading)/);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -19,24 +19,24 @@ async function* visitPaths(page, stops) {
   }
 }
 
-/** Each tour yields once for every screen, dialog and state that it shows. */
-export const SCREEN_TOURS = {
+/** Each scenario yields once for every screen, dialog and state that it shows. */
+export const SCREEN_SCENARIOS = {
   async *'signed-out screens'({ page, server, manager }) {
-    const { inviteUrl, resetPath } = await seedTourCompany(server, manager);
-    yield* visitPaths(page, {
+    const { inviteUrl, resetUrl } = await seedScenarioCompany(server, manager);
+    yield* runSteps(page, {
       'sign in': ['/sign-in', 'Sign in'],
       'sign up': ['/sign-up'],
       'forgot password': ['/forgot-password'],
-      'reset password': [resetPath],
+      'reset password': [resetUrl],
       invite: [inviteUrl],
       'invalid invite': ['/invite/invalid'],
     });
   },
 
   async *'project screens'({ page, server, manager }) {
-    const { project, longProject, archivedProject } = await seedTourCompany(server, manager);
+    const { project, longProject, archivedProject } = await seedScenarioCompany(server, manager);
     await signIn(page, manager);
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       dashboard: ['/'],
       search: ['/search'],
       projects: ['/projects'],
@@ -50,11 +50,11 @@ export const SCREEN_TOURS = {
   },
 
   async *'scaffold screens'({ page, server, manager }) {
-    const { scaffolds } = await seedTourCompany(server, manager);
+    const { scaffolds } = await seedScenarioCompany(server, manager);
     const getPath = (scaffold, suffix = '') => `/scaffolds/${scaffold.id}${suffix}`;
     const { safe, unsafe } = scaffolds;
     await signIn(page, manager);
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       ...Object.fromEntries(
         Object.entries(scaffolds).map(([status, scaffold]) => [status, [getPath(scaffold)]]),
       ),
@@ -68,9 +68,9 @@ export const SCREEN_TOURS = {
   },
 
   async *'scanner screens'({ page, server, manager, camera }) {
-    const { retiredCode, unassignedCode } = await seedTourCompany(server, manager);
+    const { retiredCode, unassignedCode } = await seedScenarioCompany(server, manager);
     await signIn(page, manager);
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       'retired tag': [`/tags/${retiredCode}`],
       'unassigned tag': [`/tags/${unassignedCode}`],
       'link tag': [`/tags/${unassignedCode}/link`],
@@ -80,16 +80,16 @@ export const SCREEN_TOURS = {
     await page.keyboard.press('Enter');
     await expect(page.getByRole('dialog', { name: 'Tag not recognised' })).toBeVisible();
     yield 'unknown tag';
-    await camera.showQrCodes(`tag:${unassignedCode}`);
+    await camera.showQrCodes(getTagPayload(unassignedCode));
     await page.reload();
     await expect(getControl(page, 'Link to new scaffold')).toBeVisible();
     yield 'scanned unassigned tag';
   },
 
   async *'company screens'({ page, server, manager }) {
-    await seedTourCompany(server, manager);
+    await seedScenarioCompany(server, manager);
     await signIn(page, manager);
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       alerts: ['/alerts'],
       tags: ['/tags', 'Print tags', 'Generate tags'],
       team: ['/team', /^Invite/, /^Test Inspector/],
@@ -105,12 +105,12 @@ export const SCREEN_TOURS = {
 
   async *'empty, loading, error, offline and read-only states'({ page, server, manager }) {
     await signIn(page, manager);
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       'empty dashboard': ['/'],
       'empty projects': ['/projects'],
       'empty alerts': ['/alerts'],
     });
-    const { scaffolds } = await seedTourCompany(server, manager);
+    const { scaffolds } = await seedScenarioCompany(server, manager);
 
     const pendingRoute = new Promise(
       (resolve) => void page.route('**/api/members*', resolve, { times: 1 }),
@@ -127,7 +127,7 @@ export const SCREEN_TOURS = {
     await page.route('**/api/**', (apiRoute) => apiRoute.abort());
     await saveCleanInspection(page);
     yield 'saved offline';
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       'offline dashboard': ['/'],
       'offline scaffold': [`/scaffolds/${scaffolds.expiring.id}`, 'Replace tag'],
       'offline sync': ['/settings/sync'],
@@ -138,7 +138,7 @@ export const SCREEN_TOURS = {
     await page.goto('/');
     await expect(page.getByText('Subscription needed')).toBeVisible();
     yield 'read-only dashboard';
-    yield* visitPaths(page, {
+    yield* runSteps(page, {
       'read-only inspection': [`/scaffolds/${scaffolds.safe.id}/inspect`],
       'read-only sync': ['/settings/sync'],
       'read-only team': ['/team'],

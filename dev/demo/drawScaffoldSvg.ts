@@ -16,7 +16,7 @@ const PALETTES = [
 /** The whole elevation, the ladder bay, the top lift and the base plates. */
 const VIEW_BOXES = ['0 0 1200 900', '90 330 680 510', '560 40 600 450', '660 510 440 330'] as const;
 
-export const PICTURE_VARIANT_COUNT = PALETTES.length * VIEW_BOXES.length;
+export const SVG_VARIANT_COUNT = PALETTES.length * VIEW_BOXES.length;
 
 function repeatShape(count: number, drawShape: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
@@ -100,7 +100,7 @@ function drawStandard(standardIndex: number): string {
 }
 
 /** Returns an SVG of 1200 by 900 pixels. `variantIndex` selects the colours and the view. */
-export function drawScaffoldPicture(variantIndex: number): string {
+export function drawScaffoldSvg(variantIndex: number): string {
   const { sky, horizon, wall, mortar, net } =
     PALETTES[variantIndex % PALETTES.length] ?? PALETTES[0];
   const viewBox = VIEW_BOXES[variantIndex % VIEW_BOXES.length] ?? VIEW_BOXES[0];

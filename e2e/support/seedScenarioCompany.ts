@@ -9,9 +9,10 @@ import {
   replaceTag,
   uploadPhoto,
 } from '@putlog/server/test/scaffolds';
+import { getPasswordResetUrl } from './getPasswordResetUrl';
 
 /** Creates one scaffold in each status. The Unsafe one and its project have the longest texts. */
-export async function seedTourCompany(server, manager) {
+export async function seedScenarioCompany(server, manager) {
   const inspector = await addMember(server, manager, { name: 'Test Inspector '.repeat(8) });
   const project = await createProject(manager, {
     client: 'Example Construction',
@@ -25,7 +26,7 @@ export async function seedTourCompany(server, manager) {
   const archivedProject = await createProject(manager, { name: 'Old Mill' });
   await manager.patch(`/projects/${archivedProject.id}`, { archived: true });
 
-  async function createInspectedScaffold(fields, ageMs, findings = {}) {
+  async function createInspectedScaffold(fields, ageMs, inspectionFields = {}) {
     const scaffold = await createScaffold(manager, {
       projectId: project.id,
       location: 'North elevation',
@@ -34,7 +35,7 @@ export async function seedTourCompany(server, manager) {
     const inspectedAt = toTimestamp(server.clock.now() - ageMs);
     const { id } = await recordInspection(server, inspector, scaffold, {
       inspectedAt,
-      ...findings,
+      ...inspectionFields,
     });
     return { ...scaffold, inspectionId: id };
   }
@@ -74,7 +75,6 @@ export async function seedTourCompany(server, manager) {
   });
   await manager.post('/auth/password/forgot', { email: manager.user.email });
   await server.runHourlyJob();
-  const emailText = (await server.getSentEmails()).map(({ text }) => text).join('\n');
 
   return {
     project,
@@ -84,6 +84,6 @@ export async function seedTourCompany(server, manager) {
     unassignedCode,
     retiredCode: scaffolds.safe.currentTagCode,
     inviteUrl: invite.inviteUrl,
-    resetPath: /\/reset-password\/\S+/.exec(emailText)[0],
+    resetUrl: await getPasswordResetUrl(server),
   };
 }
