@@ -96,6 +96,27 @@ test('a draft returns after a reload with its result, ticks, comments and photos
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
 });
 
+test('a second tab continues a draft, and its form empties when the first tab saves', async ({
+  page,
+  context,
+  manager,
+}) => {
+  const scaffold = await createScaffold(manager);
+  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
+  const otherPage = await context.newPage();
+  await otherPage.goto('/');
+  await expect(getControl(otherPage, /^S-01/)).toBeVisible();
+
+  await fillUnsafeInspection(page);
+  await getControl(otherPage, 'Continue').click();
+  await expect(getField(otherPage, 'Comments')).toHaveValue('Two ties missing');
+
+  await getControl(page, 'Save inspection').click();
+  await expect(getField(otherPage, 'Comments')).toHaveValue('');
+  await expect(otherPage.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(otherPage.getByText(/^Your draft from/)).toHaveCount(0);
+});
+
 test('two tabs share one queue, send an inspection once and sign out together', async ({
   page,
   context,

@@ -1,4 +1,5 @@
 import type { AsyncAppThunk } from './AppThunk';
+import { reloadDrafts } from './drafts/draftThunks';
 import { restorePreferences } from './preferences/preferenceThunks';
 import { loadQueue } from './queue/queuePersistence';
 import { restoreSession } from './session/startSession';
@@ -7,6 +8,7 @@ import { ignoreFailure, lockUserStorage, type StorageTopic } from './storageAcce
 const RELOAD_BY_TOPIC: Partial<Record<string, () => AsyncAppThunk>> = {
   session: restoreSession,
   preferences: restorePreferences,
+  drafts: reloadDrafts,
   userData: () => (dispatch) =>
     dispatch(lockUserStorage((storage) => dispatch(loadQueue(storage)))),
 } satisfies Record<StorageTopic, () => AsyncAppThunk>;

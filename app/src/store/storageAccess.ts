@@ -4,7 +4,7 @@ import type { AppThunk, AsyncAppThunk } from './AppThunk';
 import { selectUserId } from './session/sessionSelectors';
 
 /** The part of storage that another app instance must read again. */
-export type StorageTopic = 'session' | 'preferences' | 'userData';
+export type StorageTopic = 'session' | 'preferences' | 'drafts' | 'userData';
 
 /**
  * Serialises changes to stored records, and changes of user, across app instances. `task` must not

@@ -47,6 +47,8 @@ export const InspectionForm = memo(function InspectionForm({
   });
   const { values, updatedAt } = form.draft;
   const [restoredAt, setRestoredAt] = useState(updatedAt);
+  // The restored draft has been discarded, or saved in another tab.
+  if (updatedAt === null && restoredAt !== null) setRestoredAt(null);
   const restoredTime = useAppSelector(
     (state) => restoredAt !== null && formatRelativeDateTime(restoredAt, selectTimeContext(state)),
   );
@@ -62,7 +64,6 @@ export const InspectionForm = memo(function InspectionForm({
     if (!isConfirmed) return;
     await dispatch(discardDraft(scaffold.id));
     dispatch(openDraft(scaffold.id));
-    setRestoredAt(null);
   });
 
   return (

@@ -1,4 +1,9 @@
-import { checklistSchema, type InspectionRequest, inspectionResultSchema } from '@putlog/domain';
+import {
+  checklistSchema,
+  createChecklist,
+  type InspectionRequest,
+  inspectionResultSchema,
+} from '@putlog/domain';
 import * as z from 'zod';
 import { getDraftKey, getQueueKey } from './storageKeys';
 import { defineRecordFormat, listKeys } from './storedRecord';
@@ -24,6 +29,19 @@ export type Draft = Omit<StoredDraft, 'inspectionId'>;
 export type DraftValues = Draft['values'];
 
 const draftFormat = defineRecordFormat(1, storedDraftSchema);
+
+const EMPTY_VALUES: DraftValues = {
+  result: null,
+  checklist: createChecklist(false),
+  comments: '',
+  actionTaken: '',
+  furtherAction: '',
+  inspectorJobTitle: '',
+};
+
+export function createEmptyDraft(scaffoldId: string): Draft {
+  return { scaffoldId, values: EMPTY_VALUES, photos: [], updatedAt: null };
+}
 
 /** Ignores a draft that has been saved. It is deleted with its queue item. */
 export async function readDraft(

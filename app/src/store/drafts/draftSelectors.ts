@@ -1,16 +1,6 @@
-import { createChecklist } from '@putlog/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import type { Draft, DraftValues } from '../../services/sync/draftStorage';
+import { createEmptyDraft, type Draft } from '../../services/sync/draftStorage';
 import type { RootState } from '../rootReducer';
-
-const EMPTY_VALUES: DraftValues = {
-  result: null,
-  checklist: createChecklist(false),
-  comments: '',
-  actionTaken: '',
-  furtherAction: '',
-  inspectorJobTitle: '',
-};
 
 function selectOpenDrafts(state: RootState): Partial<Record<string, Draft>> {
   return state.drafts.openDrafts;
@@ -22,8 +12,7 @@ export function selectOpenDraft(state: RootState, scaffoldId: string): Draft | u
 
 export const selectDraft = createSelector(
   [selectOpenDrafts, (_state: RootState, scaffoldId: string) => scaffoldId],
-  (drafts, scaffoldId): Draft =>
-    drafts[scaffoldId] ?? { scaffoldId, values: EMPTY_VALUES, photos: [], updatedAt: null },
+  (drafts, scaffoldId): Draft => drafts[scaffoldId] ?? createEmptyDraft(scaffoldId),
 );
 
 /** The drafts that the user has edited, newest first. */

@@ -2,24 +2,26 @@ import { MAX_PHOTOS_PER_INSPECTION, toTimestamp } from '@putlog/domain';
 import { v4 as createUuid } from 'uuid';
 import type { PhotoSource } from '../../platform/camera';
 import {
+  createEmptyDraft,
   deleteDraft,
   type Draft,
   type DraftValues,
   readDraft,
+  readDrafts,
   writeDraft,
 } from '../../services/sync/draftStorage';
 import type { AppThunk, AsyncAppThunk } from '../AppThunk';
 import { selectNow } from '../clock/clockSlice';
 import { tickClock } from '../clock/clockThunks';
-import { ignoreFailure, lockUserStorage } from '../storageAccess';
-import { selectDraft, selectOpenDraft } from './draftSelectors';
-import { closeDraft, setDraft } from './draftsSlice';
+import { ignoreFailure, lockUserStorage, notifyInstances } from '../storageAccess';
+import { selectDraft, selectOpenDraft, selectResumableDrafts } from './draftSelectors';
+import { closeDraft, editDraft, markValuesStored, mergeStoredDraft, setDraft } from './draftsSlice';
 
 type DraftPhotos = Draft['photos'];
 
 /**
- * Stores the open draft and returns its stored photos. The form's values come from this instance.
- * The inspection id and the photos come from storage, because another tab may have saved them.
+ * Applies this instance's edits to the stored draft, which another tab may have changed or saved,
+ * and returns its photos.
  */
 function persistDraft(
   scaffoldId: string,
@@ -29,17 +31,35 @@ function persistDraft(
     dispatch(
       lockUserStorage(async (storage) => {
         if (!selectOpenDraft(getState(), scaffoldId)) return [];
-        const stored = await readDraft(storage, scaffoldId);
-        const photos = getNextPhotos(stored?.photos ?? []).slice(0, MAX_PHOTOS_PER_INSPECTION);
-        const getNextDraft = (): Draft => ({
-          ...selectDraft(getState(), scaffoldId),
-          photos,
-          updatedAt: selectNow(getState()),
-        });
-        const inspectionId = stored?.inspectionId ?? createUuid();
-        await writeDraft(storage, { ...getNextDraft(), inspectionId });
-        dispatch(setDraft(getNextDraft()));
+        const stored = (await readDraft(storage, scaffoldId)) ?? {
+          ...createEmptyDraft(scaffoldId),
+          inspectionId: createUuid(),
+        };
+        const editedValues = getState().drafts.unstoredValues[scaffoldId];
+        const values = { ...stored.values, ...editedValues };
+        const photos = getNextPhotos(stored.photos).slice(0, MAX_PHOTOS_PER_INSPECTION);
+        const draft = { ...stored, values, photos, updatedAt: selectNow(getState()) };
+        await writeDraft(storage, draft);
+        const hasNewerEdits = getState().drafts.unstoredValues[scaffoldId] !== editedValues;
+        if (!hasNewerEdits) dispatch(markValuesStored(scaffoldId));
+        dispatch(mergeStoredDraft(draft));
+        dispatch(notifyInstances('drafts'));
         return photos;
+      }),
+    );
+}
+
+/** A draft that another tab has saved or discarded stays open, empty, for a form that shows it. */
+export function reloadDrafts(): AsyncAppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      lockUserStorage(async (storage) => {
+        const drafts = await readDrafts(storage);
+        const storedIds = new Set(drafts.map(({ scaffoldId }) => scaffoldId));
+        const emptiedDrafts = selectResumableDrafts(getState())
+          .filter(({ scaffoldId }) => !storedIds.has(scaffoldId))
+          .map(({ scaffoldId }) => createEmptyDraft(scaffoldId));
+        for (const draft of [...drafts, ...emptiedDrafts]) dispatch(mergeStoredDraft(draft));
       }),
     );
 }
@@ -52,9 +72,8 @@ export function openDraft(scaffoldId: string): AppThunk<Draft> {
 /** Changes the store at once. If storage is full, Save reports it. */
 export function updateDraft(scaffoldId: string, values: Partial<DraftValues>): AppThunk {
   return (dispatch, getState, { runCoalesced }) => {
-    const draft = selectOpenDraft(getState(), scaffoldId);
-    if (!draft) return;
-    dispatch(setDraft({ ...draft, values: { ...draft.values, ...values } }));
+    if (!selectOpenDraft(getState(), scaffoldId)) return;
+    dispatch(editDraft({ scaffoldId, values }));
     runCoalesced(`draft/${scaffoldId}`, async () => {
       await dispatch(persistDraft(scaffoldId));
     }).catch(ignoreFailure);
@@ -101,6 +120,7 @@ export function discardDraft(scaffoldId: string): AsyncAppThunk {
         const photos = (await readDraft(storage, scaffoldId))?.photos ?? [];
         await deleteDraft(storage, scaffoldId);
         dispatch(closeDraft(scaffoldId));
+        dispatch(notifyInstances('drafts'));
         await Promise.all(photos.map(({ id }) => photoFileStore.deleteFile(id)));
       }),
     );

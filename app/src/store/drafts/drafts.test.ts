@@ -1,7 +1,7 @@
 import { createChecklist, HOUR_MS } from '@putlog/domain';
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { setSubscriptionState, setUpTestCompany } from '@putlog/server/test/testCompany';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   captureDraftPhotos,
   discardDraft,
@@ -164,4 +164,89 @@ it('saves a second inspection when another tab has already saved the shared draf
     ['safe', 1],
     ['unsafe', 0],
   ]);
+});
+
+describe('with a second tab', () => {
+  let tab;
+
+  /** The fake storage and broadcast settle in microtasks. */
+  const flushTasks = () => new Promise(setImmediate);
+  const getValues = (instance) => instance.select(selectDraft, scaffold.id).values;
+
+  beforeEach(async () => {
+    tab = await device.openTab();
+  });
+
+  it("continues the first tab's draft instead of overwriting it", async () => {
+    await device.fillDraft(scaffold, { result: 'unsafe', comments: 'Loose tie' });
+    await flushTasks();
+
+    expect((await tab.dispatch(openDraft(scaffold.id))).values.result).toBe('unsafe');
+    await tab.dispatch(updateDraft(scaffold.id, { actionTaken: 'Closed' }));
+    await flushTasks();
+
+    const expectedValues = { result: 'unsafe', comments: 'Loose tie', actionTaken: 'Closed' };
+    expect(getValues(device)).toMatchObject(expectedValues);
+    await device.restartApp();
+    expect(getValues(device)).toMatchObject(expectedValues);
+  });
+
+  it.each([
+    ['saved as Unsafe', () => device.inspectScaffold(scaffold, { result: 'unsafe' })],
+    ['discarded', () => device.dispatch(discardDraft(scaffold.id))],
+  ])('clears a Safe draft that the first tab has %s', async (_name, endDraft) => {
+    await tab.fillDraft(scaffold);
+    await flushTasks();
+
+    await endDraft();
+    await flushTasks();
+
+    expect(tab.select(selectResumableDrafts)).toEqual([]);
+    await expect(tab.dispatch(saveInspection(scaffold.id))).rejects.toMatchObject({
+      code: 'VALIDATION_FAILED',
+    });
+    await tab.dispatch(updateDraft(scaffold.id, { comments: 'Loose tie' }));
+    expect(getValues(tab)).toMatchObject({ result: null, comments: 'Loose tie' });
+  });
+
+  it('merges concurrent edits of different fields', async () => {
+    await tab.dispatch(openDraft(scaffold.id));
+    await device.dispatch(openDraft(scaffold.id));
+
+    device.dispatch(updateDraft(scaffold.id, { result: 'unsafe' }));
+    tab.dispatch(updateDraft(scaffold.id, { comments: 'Loose tie' }));
+    await flushTasks();
+
+    expect([device, tab].map(getValues)).toMatchObject(
+      Array(2).fill({ result: 'unsafe', comments: 'Loose tie' }),
+    );
+  });
+
+  it.each(['setItem', 'getAllKeys'])('keeps text that is typed during %s', async (operation) => {
+    await tab.dispatch(openDraft(scaffold.id));
+    await device.dispatch(openDraft(scaffold.id));
+    device.beforeOperation = (name) => {
+      if (name !== operation) return;
+      device.beforeOperation = null;
+      tab.dispatch(updateDraft(scaffold.id, { comments: 'Loose tie' }));
+    };
+
+    tab.dispatch(updateDraft(scaffold.id, { comments: 'Loose' }));
+    device.dispatch(updateDraft(scaffold.id, { result: 'unsafe' }));
+    await flushTasks();
+
+    expect([device, tab].map(getValues)).toMatchObject(Array(2).fill({ comments: 'Loose tie' }));
+  });
+
+  it('keeps values that full storage refused when the drafts are reloaded', async () => {
+    device.services.keyValueStore.isFull = true;
+    await tab.fillDraft(scaffold, { comments: 'Loose tie' });
+    await flushTasks();
+    device.services.keyValueStore.isFull = false;
+
+    await device.fillDraft(await createScaffold(manager));
+    await flushTasks();
+
+    expect(getValues(tab).comments).toBe('Loose tie');
+  });
 });

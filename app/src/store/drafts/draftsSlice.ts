@@ -1,16 +1,18 @@
 import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
-import type { Draft } from '../../services/sync/draftStorage';
+import type { Draft, DraftValues } from '../../services/sync/draftStorage';
 import type { QueueItem } from '../../services/sync/queueItem';
 import { resetUserData } from '../session/sessionSlice';
 
-/** Both records are keyed by scaffold id. */
+/** Each record is keyed by scaffold id. */
 interface DraftsState {
   openDrafts: Partial<Record<string, Draft>>;
+  /** The edits that storage lacks, which take precedence over a draft that is read from it. */
+  unstoredValues: Partial<Record<string, Partial<DraftValues>>>;
   /** The item that each saved draft became, which a repeated Save returns. */
   savedItems: Partial<Record<string, QueueItem>>;
 }
 
-const initialState: DraftsState = { openDrafts: {}, savedItems: {} };
+const initialState: DraftsState = { openDrafts: {}, unstoredValues: {}, savedItems: {} };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -20,6 +22,24 @@ export const draftsSlice = createSlice({
       state.openDrafts[draft.scaffoldId] = draft;
       state.savedItems[draft.scaffoldId] = undefined;
     },
+    editDraft(
+      state,
+      {
+        payload: { scaffoldId, values },
+      }: PayloadAction<{ scaffoldId: string; values: Partial<DraftValues> }>,
+    ) {
+      const draft = state.openDrafts[scaffoldId];
+      if (!draft) return;
+      Object.assign(draft.values, values);
+      state.unstoredValues[scaffoldId] = { ...state.unstoredValues[scaffoldId], ...values };
+    },
+    markValuesStored(state, { payload: scaffoldId }: PayloadAction<string>) {
+      state.unstoredValues[scaffoldId] = undefined;
+    },
+    mergeStoredDraft(state, { payload: draft }: PayloadAction<Draft>) {
+      const values = { ...draft.values, ...state.unstoredValues[draft.scaffoldId] };
+      state.openDrafts[draft.scaffoldId] = { ...draft, values };
+    },
     markDraftSaved(state, { payload: item }: PayloadAction<QueueItem>) {
       state.savedItems[item.request.scaffoldId] = item;
     },
@@ -28,6 +48,7 @@ export const draftsSlice = createSlice({
       prepare: prepareAutoBatched<string>(),
       reducer(state, { payload: scaffoldId }: PayloadAction<string>) {
         state.openDrafts[scaffoldId] = undefined;
+        state.unstoredValues[scaffoldId] = undefined;
       },
     },
   },
@@ -36,4 +57,11 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { setDraft, markDraftSaved, closeDraft } = draftsSlice.actions;
+export const {
+  setDraft,
+  editDraft,
+  markValuesStored,
+  mergeStoredDraft,
+  markDraftSaved,
+  closeDraft,
+} = draftsSlice.actions;
