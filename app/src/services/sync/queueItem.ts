@@ -1,4 +1,10 @@
-import { inspectionRequestSchema, userSchema } from '@putlog/domain';
+import {
+  type ClockState,
+  type InspectionRequest,
+  inspectionRequestSchema,
+  toTimestamp,
+  userSchema,
+} from '@putlog/domain';
 import * as z from 'zod';
 import { storedFailureCodeSchema } from '../errors';
 import type { FailureCode } from '../failure';
@@ -29,10 +35,24 @@ export const queueItemSchema = uploadProgressSchema.extend({
   scaffoldCreatedAt: z.string(),
   projectName: z.string(),
   intervalDays: z.int(),
+  /** The `ClockState.offsetMs` that gave `request.inspectedAt`. */
+  clockOffsetMs: z.number().optional(),
   request: inspectionRequestSchema,
   photos: z.array(queuedPhotoSchema),
 });
 export type QueueItem = z.infer<typeof queueItemSchema>;
+
+/**
+ * Returns the request of an attempt made at `now`. `sentAt` undoes every correction of the offset
+ * since the save, so that it has the same error as `inspectedAt`.
+ */
+export function createAttemptRequest(
+  { request, clockOffsetMs }: QueueItem,
+  { now, offsetMs }: Pick<ClockState, 'now' | 'offsetMs'>,
+): InspectionRequest {
+  if (clockOffsetMs === undefined) return request;
+  return { ...request, sentAt: toTimestamp(now - offsetMs + clockOffsetMs) };
+}
 
 /** Returns why the inspection or one of its photos was rejected, or null when none was. */
 export function getRejectionCode(item: QueueItem): FailureCode | null {

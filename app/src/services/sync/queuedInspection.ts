@@ -1,12 +1,13 @@
 import {
   CLOCK_TOLERANCE_MS,
+  type ClockState,
   compareCodeUnits,
   getNextDueAt,
   type HistoryEntry,
   type HistoryPage,
   resolveInspectionTime,
 } from '@putlog/domain';
-import type { QueueItem } from './queueItem';
+import { createAttemptRequest, type QueueItem } from './queueItem';
 
 export type InspectionEntry = Extract<HistoryEntry, { type: 'inspection' }>;
 
@@ -16,12 +17,20 @@ const entriesByRequest = new WeakMap<QueueItem['request'], InspectionEntry>();
  * Returns the inspection that the server would store if it received `item` at `now`. The result
  * keeps its identity until `now` changes its time.
  */
-export function getQueuedInspection(item: QueueItem, now: number): InspectionEntry {
+export function getQueuedInspection(
+  item: QueueItem,
+  { now, offsetMs }: ClockState,
+): InspectionEntry {
   const { request } = item;
   // The upload follows the save, even when a slow response has since moved `now` back a little.
   const reportedAt = Date.parse(request.inspectedAt);
   const receivedAt = reportedAt <= now + CLOCK_TOLERANCE_MS ? Math.max(now, reportedAt) : now;
-  const time = resolveInspectionTime(request, receivedAt, Date.parse(item.scaffoldCreatedAt));
+  const attemptRequest = createAttemptRequest(item, { now: receivedAt, offsetMs });
+  const time = resolveInspectionTime(
+    attemptRequest,
+    receivedAt,
+    Date.parse(item.scaffoldCreatedAt),
+  );
 
   const cachedEntry = entriesByRequest.get(request);
   if (cachedEntry?.inspectedAt === time.inspectedAt) return cachedEntry;

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@putlog/domain';
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
-import { setUpTestCompany } from '@putlog/server/test/testCompany';
+import { setSubscriptionState, setUpTestCompany } from '@putlog/server/test/testCompany';
 import { beforeEach, expect, it } from 'vitest';
-import { refreshSnapshot, selectIsDataStale, selectNow } from '..';
+import { refreshSnapshot, selectIsDataStale, selectNow, syncNow } from '..';
 import { createDevice } from '../../../test/device';
 import { delayNextResponse } from '../../../test/network';
 import { advanceTime, getInspections } from '../../../test/serverState';
@@ -47,12 +47,17 @@ it('marks the data as stale after five minutes, or at once when a request fails'
   expect(device.select(selectIsDataStale)).toBe(true);
 });
 
-it.each(['Safe', 'Unsafe'])(
-  'ranks a Safe from a clock one year ahead below a later Unsafe when %s arrives first',
-  async (firstArrival) => {
+it.each([
+  [365 * 24, 'Safe'],
+  [365 * 24, 'Unsafe'],
+  [1.5, 'Safe'],
+  [1.5, 'Unsafe'],
+])(
+  'ranks a Safe from a clock %d hours ahead below a later Unsafe when %s arrives first',
+  async (skewHours, firstArrival) => {
     const otherDevice = await createDevice(server, manager);
     otherDevice.setConnected(false);
-    device.clockSkewMs = 365 * DAY_MS;
+    device.clockSkewMs = skewHours * HOUR_MS;
     advanceTime(server, HOUR_MS);
     await device.inspectScaffold(scaffold);
     advanceTime(server, HOUR_MS);
@@ -66,6 +71,67 @@ it.each(['Safe', 'Unsafe'])(
     expect(await getInspections(manager, scaffold)).toHaveLength(3);
   },
 );
+
+it('ranks a queued Safe below a later Unsafe once a response reveals the clock error', async () => {
+  device.clockSkewMs = HOUR_MS;
+  advanceTime(server, HOUR_MS);
+  await device.inspectScaffold(scaffold);
+  advanceTime(server, 30 * MINUTE_MS);
+  await recordInspection(server, manager, scaffold, { result: 'unsafe' });
+  advanceTime(server, 90 * MINUTE_MS);
+  await device.restartApp();
+
+  device.setConnected(true);
+  await device.dispatch(refreshSnapshot());
+  expect(device.getStoredKeys('queue/')).toHaveLength(1);
+  expect(device.getStatus(scaffold)).toBe('unsafe');
+
+  await device.restoreConnection();
+  expect(device.getStoredKeys('queue/')).toEqual([]);
+  expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('unsafe');
+});
+
+it('lets an Unsafe set the status after the clock moved back while the app was closed', async () => {
+  advanceTime(server, 90 * MINUTE_MS);
+  await recordInspection(server, manager, scaffold);
+  advanceTime(server, 30 * MINUTE_MS);
+  device.clockSkewMs = -HOUR_MS;
+  await device.restartApp();
+  await device.inspectScaffold(scaffold, { result: 'unsafe' });
+
+  await device.restoreConnection();
+
+  expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('unsafe');
+});
+
+it('keeps the time of a late upload from a clock with a constant error', async () => {
+  device.clockSkewMs = HOUR_MS;
+  await device.restoreConnection();
+  device.setConnected(false);
+  advanceTime(server, HOUR_MS);
+  const inspectedAt = server.clock.now().toISOString();
+  await device.inspectScaffold(scaffold);
+  await device.dispatch(syncNow());
+  advanceTime(server, DAY_MS);
+
+  await device.restoreConnection();
+
+  const [inspection] = await getInspections(manager, scaffold);
+  expect(inspection).toMatchObject({ inspectedAt, isTimeAdjusted: false });
+});
+
+it('saves offline after the date jumped past the trial end and was corrected', async () => {
+  await setSubscriptionState(server, manager, 'trial');
+  await device.restoreConnection();
+  device.setConnected(false);
+  device.clockSkewMs = 30 * DAY_MS;
+  await device.dispatch(tickClock());
+  device.clockSkewMs = 0;
+
+  await device.inspectScaffold(scaffold, { result: 'unsafe' });
+
+  expect(device.getStatus(scaffold)).toBe('unsafe');
+});
 
 it('withholds Safe after the clock resets to 2016, until the next API response', async () => {
   device.clockSkewMs = Date.parse('2016-01-01') - server.clock.now().getTime();

@@ -12,7 +12,7 @@ import { selectQueueItems } from '../queue/queueSelectors';
 import type { RootState } from '../rootReducer';
 import { selectScaffoldItem } from '../scaffolds/scaffoldItemSelectors';
 import { selectUser, selectWriteAccess } from '../session/sessionSelectors';
-import { lockUserStorage } from '../storageAccess';
+import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectDraft } from './draftSelectors';
 import { closeDraft, markDraftSaved } from './draftsSlice';
 
@@ -51,6 +51,7 @@ function createQueueItem(
     scaffoldCreatedAt: scaffold.createdAt,
     projectName: project.name,
     intervalDays: project.intervalDays,
+    clockOffsetMs: state.clock.offsetMs,
     request,
     photos: draft.photos.map((photo) => ({ ...photo, ...INITIAL_UPLOAD_PROGRESS })),
   };
@@ -86,6 +87,7 @@ export function saveInspection(
         // This one write also ends the stored draft, which is ignored once its id is in the queue.
         await dispatch(persistQueueItem(storage, savedItem));
         dispatch(markDraftSaved(savedItem));
+        dispatch(notifyInstances('drafts'));
         return savedItem;
       }),
     );

@@ -3,7 +3,6 @@ import { toFailure } from '../../services/errors';
 import type { Failure } from '../../services/failure';
 import { getQueuedInspection } from '../../services/sync/queuedInspection';
 import type { QueueItem } from '../../services/sync/queueItem';
-import { selectNow } from '../clock/clockSlice';
 import { useAppSelector } from '../hooks';
 import { selectQueueItems } from '../queue/queueSelectors';
 import { useRefetchOnChange } from '../useRefetchOnChange';
@@ -25,7 +24,7 @@ export function useInspection(inspectionId: string): InspectionResult {
   const queueItem = useAppSelector((state) => selectQueueItems(state).find(hasId));
   const localInspection = useAppSelector((state) => {
     const localItem = selectLocalItems(state).find(hasId);
-    return localItem && getQueuedInspection(localItem, selectNow(state));
+    return localItem && getQueuedInspection(localItem, state.clock);
   });
 
   const isUnsent = queueItem && queueItem.state !== 'acknowledged';

@@ -5,7 +5,6 @@ import { toFailure } from '../../services/errors';
 import type { Failure } from '../../services/failure';
 import { getQueuedInspection, mergeInspections } from '../../services/sync/queuedInspection';
 import type { QueueItem } from '../../services/sync/queueItem';
-import { selectNow } from '../clock/clockSlice';
 import { useAppSelector } from '../hooks';
 import { selectScaffoldQueueItems } from '../queue/queueSelectors';
 import type { RootState } from '../rootReducer';
@@ -82,7 +81,7 @@ export function useScaffoldHistory(scaffoldId: string, filter: HistoryFilter): S
   const localInspections = useAppSelector(
     (state) =>
       selectMergedItems(state, scaffoldId, filter).map((item) =>
-        getQueuedInspection(item, selectNow(state)),
+        getQueuedInspection(item, state.clock),
       ),
     shallowEqual,
   );

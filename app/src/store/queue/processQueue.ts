@@ -2,7 +2,11 @@ import type { Scaffold } from '@putlog/domain';
 import { inspectionRequests } from '../../services/api/inspectionRequests';
 import { toFailure } from '../../services/errors';
 import { AppError, type FailureCode } from '../../services/failure';
-import { isUploadComplete, type UploadProgress } from '../../services/sync/queueItem';
+import {
+  createAttemptRequest,
+  isUploadComplete,
+  type UploadProgress,
+} from '../../services/sync/queueItem';
 import { readQueueItem } from '../../services/sync/queueStorage';
 import {
   applyProgress,
@@ -13,6 +17,7 @@ import {
   type Upload,
 } from '../../services/sync/uploadPolicy';
 import type { AsyncAppThunk } from '../AppThunk';
+import { tickClock } from '../clock/clockThunks';
 import { selectUserId } from '../session/sessionSelectors';
 import { persistChange } from '../snapshot/snapshotPersistence';
 import { lockUserStorage, runUserTask } from '../storageAccess';
@@ -27,11 +32,13 @@ interface UploadOutcome {
 }
 
 function sendUpload({ item, photo }: Upload): AsyncAppThunk<UploadOutcome> {
-  return async (_dispatch, _getState, { httpClient, photoFileStore }) => {
+  return async (dispatch, getState, { httpClient, photoFileStore }) => {
     const authorId = item.author.id;
     try {
       if (!photo) {
-        const request = inspectionRequests.createInspection(item.request);
+        dispatch(tickClock());
+        const body = createAttemptRequest(item, getState().clock);
+        const request = inspectionRequests.createInspection(body);
         const { scaffold } = await httpClient.requestBody({ ...request, authorId });
         return { failureCode: null, scaffold };
       }

@@ -1,3 +1,4 @@
+import type { ClockState } from '@putlog/domain';
 import { deleteSavedDraft } from '../../services/sync/draftStorage';
 import { readHistoryPage, writeHistoryPage } from '../../services/sync/historyCache';
 import { getQueuedInspection, mergeInspections } from '../../services/sync/queuedInspection';
@@ -5,7 +6,6 @@ import type { QueueItem } from '../../services/sync/queueItem';
 import { deleteQueueItem, readQueue, writeQueueItem } from '../../services/sync/queueStorage';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
-import { selectNow } from '../clock/clockSlice';
 import { loadSnapshot } from '../snapshot/snapshotPersistence';
 import { ignoreFailure, notifyInstances } from '../storageAccess';
 import { removeQueueItem, setQueue, setQueueItem } from './queueSlice';
@@ -31,19 +31,19 @@ export function persistQueueItem(storage: UserStorage, item: QueueItem): AsyncAp
 async function addToCachedHistory(
   storage: UserStorage,
   item: QueueItem,
-  now: number,
+  clock: ClockState,
 ): Promise<void> {
   const { scaffoldId } = item.request;
   const page = await readHistoryPage(storage, scaffoldId);
   if (!page) return;
-  const inspection = getQueuedInspection(item, now);
+  const inspection = getQueuedInspection(item, clock);
   await writeHistoryPage(storage, scaffoldId, mergeInspections(page, [inspection]));
 }
 
 /** The record is deleted last, so that a kill leaves no file or draft without an owner. */
 export function finalizeQueueItem(storage: UserStorage, item: QueueItem): AsyncAppThunk {
   return async (dispatch, getState, { photoFileStore }) => {
-    await addToCachedHistory(storage, item, selectNow(getState())).catch(ignoreFailure);
+    await addToCachedHistory(storage, item, getState().clock).catch(ignoreFailure);
     await deleteSavedDraft(storage, item.request);
     await Promise.all(item.photos.map(({ id }) => photoFileStore.deleteFile(id)));
     await deleteQueueItem(storage, item);

@@ -9,7 +9,6 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getQueuedInspection, type InspectionEntry } from '../../services/sync/queuedInspection';
 import type { QueueItem } from '../../services/sync/queueItem';
 import { indexRows } from '../../services/sync/snapshotRows';
-import { selectNow } from '../clock/clockSlice';
 import { createStableSelector } from '../createStableSelector';
 import { selectIsQueuePaused, selectQueueItems } from '../queue/queueSelectors';
 import type { RootState } from '../rootReducer';
@@ -42,15 +41,15 @@ const selectOverridingScaffolds = createStableSelector(
     selectChangedScaffolds,
     selectQueueItems,
     selectIsQueuePaused,
-    selectNow,
+    (state: RootState) => state.clock,
   ],
-  (baseScaffolds, changedScaffolds, queueItems, isQueuePaused, now) => {
+  (baseScaffolds, changedScaffolds, queueItems, isQueuePaused, clock) => {
     const scaffolds = indexRows(changedScaffolds, 'id');
     for (const item of queueItems) {
       const { scaffoldId } = item.request;
       const scaffold = scaffolds.get(scaffoldId) ?? baseScaffolds.get(scaffoldId);
       if (!scaffold || !isAppliedToStatus(item, isQueuePaused)) continue;
-      const inspection = getQueuedInspection(item, now);
+      const inspection = getQueuedInspection(item, clock);
       scaffolds.set(scaffoldId, applyQueuedInspection(scaffold, inspection, item.intervalDays));
     }
     return [...scaffolds.values()];

@@ -1,6 +1,5 @@
 import { type Company, getWriteAccess, type User, type WriteAccess } from '@putlog/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectNow } from '../clock/clockSlice';
 import { createStableSelector } from '../createStableSelector';
 import type { RootState } from '../rootReducer';
 import { selectBase, selectChanges } from '../snapshot/snapshotSelectors';
@@ -29,9 +28,14 @@ export function selectIsManager(state: RootState): boolean {
   return selectUser(state)?.role === 'manager';
 }
 
+/** An unreliable `now` may be held at a false future date, which must not block an Unsafe. */
+function selectWriteAccessTime({ clock }: RootState): number {
+  return clock.isClockUnreliable ? (clock.lastServerTime ?? clock.now) : clock.now;
+}
+
 /** Until the company is known, the server alone decides. */
 export const selectWriteAccess = createStableSelector(
-  [selectCompany, selectNow],
+  [selectCompany, selectWriteAccessTime],
   (company, now): WriteAccess =>
     company ? getWriteAccess(company, now) : { isAllowed: true, remainingDays: null },
 );
