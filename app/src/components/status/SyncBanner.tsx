@@ -36,6 +36,7 @@ export function SyncBanner(): ReactNode {
       <Banner
         tone="danger"
         title={`${formatCount(rejected, 'inspection')} could not be sent in full`}
+        message="Choose View to see why and what to do."
         action={VIEW_ACTION}
       />
     );

@@ -5,6 +5,7 @@ import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBann
 import { PhotoGrid } from '../../components/photo/PhotoGrid';
 import { useLocalPhotos } from '../../components/photo/useLocalPhotos';
 import { StatusBadge } from '../../components/status/StatusBadges';
+import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Flex';
@@ -49,7 +50,12 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
             {joinPhrases([item.projectName, time])}
           </Text>
         </Column>
-        <StatusBadge status={result} />
+        {/* Green is a scaffold's status, and a queued Safe may be refused or superseded. */}
+        {result === 'safe' ? (
+          <Badge label="Recorded: Safe" tone="neutral" icon="clipboard" />
+        ) : (
+          <StatusBadge status={result} />
+        )}
         <Icon name="chevron-forward" size={18} />
       </Touchable>
       {unsentPhotos.length > 0 && <PhotoGrid photos={unsentPhotos} thumbnailSize={56} />}

@@ -8,6 +8,10 @@ import {
   type QueueItem,
 } from '../../store';
 
+const REJECTED_INSPECTION_STEP =
+  'Choose Retry. If that fails, record a new inspection and tell the office. This one stays on this device.';
+const REJECTED_PHOTO_STEP = 'Choose Retry. If that fails, skip the unsent photos.';
+
 /** Returns how far the upload has come, and the reason when the server is holding it up. */
 export function describeQueueItem(item: QueueItem, isSending: boolean): BannerProps {
   const { state, photos } = item;
@@ -23,7 +27,10 @@ export function describeQueueItem(item: QueueItem, isSending: boolean): BannerPr
 
   const rejectionCode = getRejectionCode(item);
   if (rejectionCode) {
-    const message = [getErrorMessage({ code: rejectionCode }), safeResultNote].join(' ').trim();
+    const nextStep = state === 'acknowledged' ? REJECTED_PHOTO_STEP : REJECTED_INSPECTION_STEP;
+    const message = [getErrorMessage({ code: rejectionCode }), safeResultNote, nextStep]
+      .filter(Boolean)
+      .join(' ');
     return { tone: 'danger', title: partialProgress || 'Not sent', message };
   }
   if (state === 'paused') {
