@@ -1,7 +1,8 @@
 import { DAY_MS, formatTagCode, getTagPayload, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import { signUpCompany } from '@putlog/server/test/accounts';
 import { createScaffold, createTagCodes, recordInspection } from '@putlog/server/test/scaffolds';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createErrorResponse } from '../../test/network';
 import {
   advanceTimers,
   createPhone,
@@ -187,6 +188,27 @@ describe('offline', () => {
     await screen.findByText('Everything sent');
   });
 
+  it('shows a rejected Safe as a record, not a status, and says what to do next', async () => {
+    const sendRequest = phone.httpAdapter;
+    phone.httpAdapter = (config) =>
+      config.url === '/inspections'
+        ? createErrorResponse(server, 'NOT_FOUND')
+        : sendRequest(config);
+    await renderApp(phone);
+    await openScaffold();
+    await saveInspection('Safe');
+    await screen.findByText('Kept on this device');
+    screen.unmount();
+    await renderApp(phone);
+
+    await screen.findByText('Choose View to see why and what to do.');
+    await pressControl('View sync');
+
+    await screen.findByText(/Choose Retry\. If that fails, record a new inspection/);
+    const cardLink = screen.getByRole('link', { name: /Recorded: Safe/ });
+    expect(within(cardLink).queryByText('Safe')).toBeNull();
+  });
+
   it('turns an open scaffold to Expired on the clock tick', async () => {
     const dueAt = Date.now() + 5 * MINUTE_MS;
     await recordInspection(server, manager, scaffold, {
@@ -203,4 +225,18 @@ describe('offline', () => {
 
     expect(screen.getByText('Expired')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['incomplete', 'Do not use. It is now Incomplete.'],
+  ['safe', /^Inspected again/],
+])('words an Unsafe alert after a later %s result as %s', async (result, expectedText) => {
+  await recordInspection(server, manager, scaffold, { result: 'unsafe' });
+  await recordInspection(server, manager, scaffold, { result });
+  await renderApp(phone);
+
+  await pressControl(/^Alerts/);
+
+  await screen.findByText('S-01 was marked Unsafe');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

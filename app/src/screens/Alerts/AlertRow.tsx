@@ -1,7 +1,11 @@
 import {
   describeNotification,
+  DO_NOT_USE_LABEL,
   formatRelativeDateTime,
+  isUseProhibited,
   type ScaffoldNotification,
+  STATUS_LABELS,
+  type TimeContext,
 } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
 import { NOTIFICATION_KIND_ICONS } from '../../components/notifications/notificationKindIcons';
@@ -10,26 +14,43 @@ import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Flex';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
-import { selectScaffold, selectTimeContext, useAppSelector } from '../../store';
+import {
+  type ScaffoldItem,
+  selectScaffoldItem,
+  selectTimeContext,
+  useAppSelector,
+} from '../../store';
+import type { Tone } from '../../theme/colors';
 
 interface AlertRowProps {
   notification: ScaffoldNotification;
   onMarkRead: (request: { ids: string[] }) => unknown;
 }
 
-/** After a later inspection, the row gives that inspection's time in place of the warning. */
+/** Returns what replaces the alert's warning when the scaffold was inspected after `sentAt`. */
+function describeLaterInspection(
+  { scaffold: { lastInspection }, assessment: { status } }: ScaffoldItem,
+  sentAt: string,
+  timeContext: TimeContext,
+): { tone: Tone; detail: string } | null {
+  if (!lastInspection || lastInspection.inspectedAt <= sentAt) return null;
+  if (isUseProhibited(status)) {
+    return { tone: 'danger', detail: `${DO_NOT_USE_LABEL}. It is now ${STATUS_LABELS[status]}.` };
+  }
+  const time = formatRelativeDateTime(lastInspection.inspectedAt, timeContext);
+  return { tone: 'neutral', detail: `Inspected again ${time}.` };
+}
+
 export const AlertRow = memo(function AlertRow({
   notification,
   onMarkRead,
 }: AlertRowProps): ReactNode {
   const { id, kind, scaffoldId, projectName, sentAt, readAt } = notification;
   const timeContext = useAppSelector(selectTimeContext);
-  const inspectedAt = useAppSelector(
-    (state) => selectScaffold(state, scaffoldId)?.lastInspection?.inspectedAt,
-  );
-  const isSuperseded = inspectedAt !== undefined && inspectedAt > sentAt;
+  const item = useAppSelector((state) => selectScaffoldItem(state, scaffoldId));
   const description = describeNotification(notification, timeContext);
-  const tone = isSuperseded ? 'neutral' : description.tone;
+  const { tone, detail } =
+    (item && describeLaterInspection(item, sentAt, timeContext)) ?? description;
   const isUnread = readAt === null;
   return (
     <Card
@@ -44,9 +65,7 @@ export const AlertRow = memo(function AlertRow({
             {isUnread && <Badge label="New" tone="primary" variant="filled" />}
           </Row>
           <Text variant="label" tone={tone}>
-            {isSuperseded
-              ? `Inspected again ${formatRelativeDateTime(inspectedAt, timeContext)}.`
-              : description.detail}
+            {detail}
           </Text>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="small" tone="neutral" numberOfLines={1}>
