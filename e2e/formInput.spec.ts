@@ -102,7 +102,7 @@ test('the scaffold form shows a duplicate reference and an unknown tag inline', 
   await expectInlineErrors(
     page,
     {
-      Reference: ['s-01 ', 'This project already has a scaffold with that reference.'],
+      Reference: ['s-01 ', /^This project already has a scaffold with that reference\. Dismantled/],
       Location: ['East elevation'],
     },
     'Save scaffold',

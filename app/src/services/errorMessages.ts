@@ -25,7 +25,8 @@ export const ERROR_MESSAGES: Record<FailureCode, string> = {
   TAG_NOT_FOUND: 'Tag not recognised. Check the code, and that the tag is your company’s.',
   LINK_INVALID: 'This link is not valid. Check that you copied all of it.',
   EMAIL_ALREADY_REGISTERED: 'This email address already has a Putlog account.',
-  DUPLICATE_REFERENCE: 'This project already has a scaffold with that reference.',
+  DUPLICATE_REFERENCE:
+    'This project already has a scaffold with that reference. Dismantled scaffolds count too.',
   PROJECT_ARCHIVED: 'This project is archived. A manager can restore it.',
   PROJECT_HAS_SCAFFOLDS_IN_SERVICE:
     'This project still has scaffolds in service. Mark them dismantled before archiving it.',

@@ -10,7 +10,12 @@ const API_ERROR_ARGUMENTS_BY_CONSTRAINT: Record<string, ConstructorParameters<ty
   scaffolds_reference_unique: [
     'DUPLICATE_REFERENCE',
     'ref belongs to another scaffold of this project',
-    [{ path: 'ref', message: 'This project has already used that reference' }],
+    [
+      {
+        path: 'ref',
+        message: 'This project has already used that reference. Dismantled scaffolds count too',
+      },
+    ],
   ],
   project_inspectors_user_fk: [
     'NOT_FOUND',
