@@ -2,9 +2,9 @@ import { rootReducer } from '../src/store/rootReducer';
 import { updateSnapshotState } from '../src/store/snapshot/snapshotSlice';
 
 /** Returns the state of a store that holds these rows. Each row needs only the fields under test. */
-export function createSnapshotState({ projects = [{}], scaffolds = [], reminderHours = 24 }) {
+export function createSnapshotState({ projects = [{}], scaffolds = [] }) {
   const base = {
-    company: { reminderHours, timeZone: 'Europe/London' },
+    company: { reminderHours: 24, timeZone: 'Europe/London' },
     tags: [],
     projects: projects.map((fields, index) => ({
       id: `project-${index}`,

@@ -1,3 +1,5 @@
+export const STALL_TIMEOUT_MS = 30_000;
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -18,4 +20,10 @@ export interface FileDownloader {
    * truncated transfer delivers nothing and rejects with the PlatformError `DOWNLOAD_FAILED`.
    */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
+}
+
+export function assertContentType(contentType: string, expectedMimeType: string): void {
+  if (!contentType.startsWith(expectedMimeType)) {
+    throw new Error(`Content-Type must be ${expectedMimeType}, received "${contentType}"`);
+  }
 }

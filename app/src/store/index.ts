@@ -36,7 +36,6 @@ export { dismissQueueItem, retryQueueItem, syncNow } from './queue/queueCommands
 export {
   selectActiveInspectionId,
   selectHasUnsentUnsafeResult,
-  selectIsQueuePaused,
   selectQueueCounts,
   selectQueueItems,
 } from './queue/queueSelectors';
@@ -67,6 +66,7 @@ export {
   selectCompany,
   selectIsManager,
   selectUser,
+  selectUserId,
   selectWasJobTitleAsked,
   selectWriteAccess,
 } from './session/sessionSelectors';
@@ -84,11 +84,17 @@ export {
   updateScaffold,
   updateUser,
 } from './snapshot/onlineWrites';
-export { selectMatchingProjects, selectProject, selectProjects } from './snapshot/projectSelectors';
+export {
+  selectActiveProjects,
+  selectMatchingProjects,
+  selectProject,
+  selectProjects,
+} from './snapshot/projectSelectors';
 export { refreshSnapshot } from './snapshot/refreshSnapshot';
 export {
   selectHasSnapshot,
   selectRefreshFailure,
   selectTag,
   selectTags,
+  selectUnassignedTagCount,
 } from './snapshot/snapshotSelectors';

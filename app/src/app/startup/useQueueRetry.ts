@@ -2,17 +2,20 @@ import { useEffect } from 'react';
 import { getRetryDelayMs } from '../../services/sync/uploadPolicy';
 import {
   type RootState,
-  selectIsQueuePaused,
   selectLastSyncedAt,
   selectWriteAccess,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
 import { processQueue } from '../../store/queue/processQueue';
-import { selectFailedRunCount, selectHasUnsentItems } from '../../store/queue/queueSelectors';
+import {
+  selectFailedRunCount,
+  selectHasUnsentItems,
+  selectIsQueuePaused,
+} from '../../store/queue/queueSelectors';
 
 /** The time of the latest refresh, while unsent items exist that the server may accept. */
-function selectRetryOpportunity(state: RootState): number | null {
+function selectRetryTriggerTime(state: RootState): number | null {
   const isBlocked = selectIsQueuePaused(state) && !selectWriteAccess(state).isAllowed;
   return selectHasUnsentItems(state) && !isBlocked ? selectLastSyncedAt(state) : null;
 }
@@ -24,7 +27,7 @@ function selectRetryOpportunity(state: RootState): number | null {
 export function useQueueRetry(): void {
   const dispatch = useAppDispatch();
   const failedRunCount = useAppSelector(selectFailedRunCount);
-  const retryOpportunity = useAppSelector(selectRetryOpportunity);
+  const retryTriggerTime = useAppSelector(selectRetryTriggerTime);
 
   useEffect(() => {
     if (failedRunCount === 0) return;
@@ -33,6 +36,6 @@ export function useQueueRetry(): void {
   }, [dispatch, failedRunCount]);
 
   useEffect(() => {
-    if (retryOpportunity !== null) void dispatch(processQueue());
-  }, [dispatch, retryOpportunity]);
+    if (retryTriggerTime !== null) void dispatch(processQueue());
+  }, [dispatch, retryTriggerTime]);
 }

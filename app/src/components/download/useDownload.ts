@@ -45,7 +45,7 @@ export function useDownload(onDelivered: () => void): DownloadControls {
     try {
       const isDelivered = await downloadFile(services, request, {
         signal,
-        getHeaders: (forceRefresh) => dispatch(getAuthorizationHeaders({ forceRefresh })),
+        getHeaders: (forceRefresh) => dispatch(getAuthorizationHeaders(forceRefresh)),
         onProgress: (receivedBytes, totalBytes) =>
           updateState({ progress: { receivedBytes, totalBytes } }),
       });

@@ -3,14 +3,6 @@ import { type FieldPath, type FieldValues, useController } from 'react-hook-form
 import { TextField, type TextFieldProps } from './TextField';
 import type { SchemaForm } from './useSchemaForm';
 
-export const EMAIL_INPUT_PROPS = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  placeholder: 'you@company.com',
-} as const;
-
 interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   form: SchemaForm<Input, Output>;
   name: NoInfer<FieldPath<Input>>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextFieldProps, 'label' | 'autoFocus'> {
   value: string;
   onChangeText: (text: string) => void;
 }

@@ -5,7 +5,7 @@ import { RADIUS } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

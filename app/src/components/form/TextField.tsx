@@ -16,7 +16,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   icon?: IconName;
   /** An icon button at the end of the input. Password fields get a visibility toggle. */
-  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress' | 'isLoading'>;
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
   ref?: Ref<TextInput>;
 }
 

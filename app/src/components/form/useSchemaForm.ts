@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import isEqual from 'fast-deep-equal';
+import isDeepEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
@@ -44,7 +44,7 @@ function getChangedValues<Values extends FieldValues>(
   initialValues: Values | undefined,
 ): Partial<Values> {
   return Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => !isEqual(value, initialValues?.[name])),
+    Object.entries(values).filter(([name, value]) => !isDeepEqual(value, initialValues?.[name])),
   ) as Partial<Values>;
 }
 

@@ -18,7 +18,7 @@ const PRODUCT_FEATURES: { icon: IconName; text: string }[] = [
   { icon: 'document-text-outline', text: 'Hand clients the report, with its photos' },
 ];
 
-interface AuthScreenProps {
+export interface AuthScreenProps {
   title: string;
   subtitle?: string;
   children: ReactNode;
@@ -38,7 +38,7 @@ export function AuthScreen({ title, subtitle, children }: AuthScreenProps): Reac
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.page, isWide && styles.widePage]}
       >
-        <View style={[styles.picture, isWide && styles.widePicture]}>
+        <View style={[styles.brandPanel, isWide && styles.wideBrandPanel]}>
           <Lattice bottomColor={FIXED_COLORS.headerGradientEnd} lineOpacity={0.18} />
           <Column gap="sm">
             <Logo size={60} />
@@ -87,14 +87,14 @@ const useStyles = createStylesHook((colors) => ({
   statusBarBackground: { backgroundColor: FIXED_COLORS.header },
   page: { flexGrow: 1 },
   widePage: { flexDirection: 'row' },
-  picture: {
+  brandPanel: {
     flexGrow: 1,
     justifyContent: 'center',
     padding: SPACING.xl,
     paddingBottom: SPACING.xl + RADIUS.xl,
     backgroundColor: FIXED_COLORS.header,
   },
-  widePicture: {
+  wideBrandPanel: {
     flex: 1,
     alignItems: 'center',
     borderRightWidth: BRAND_EDGE_WIDTH,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Screen } from './Screen';
 
-/** Takes the place of a screen that cannot be shown, and leads back to the Dashboard. */
+/** Replaces a screen that cannot be shown, and leads back to the Dashboard. */
 export function MessageScreen({
   screenTitle,
   ...stateProps

@@ -11,7 +11,7 @@ interface PendingScreenProps {
   onRetry: () => void;
 }
 
-/** Takes the place of a screen whose record is loading or could not be loaded. */
+/** Replaces a screen whose record is loading or could not be loaded. */
 export function PendingScreen({ title, failure, onRetry }: PendingScreenProps): ReactNode {
   if (failure?.code === 'NOT_FOUND' || failure?.code === 'VALIDATION_FAILED')
     return <NotFoundScreen />;

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderBottomColor: FIXED_COLORS.accent,
   },
   bar: { minHeight: 64, paddingHorizontal: 6, paddingVertical: SPACING.sm },
-  // The space that centres the title gives way before the title is truncated.
+  // The space that centres the title shrinks before the title is truncated.
   leadingSide: { flexShrink: 1000, minWidth: TOUCH_TARGET.regular },
   titles: { flexGrow: 1, flexShrink: 1 },
   logo: { marginLeft: 10 },

@@ -26,3 +26,14 @@ export interface HeaderProps {
 export const SETTINGS_BREADCRUMBS: readonly Breadcrumb[] = [
   { label: 'Settings', to: { screen: 'Settings' } },
 ];
+
+export const MENU_ACTION: HeaderAction = {
+  label: 'More actions',
+  icon: 'ellipsis-horizontal',
+  isIconOnly: true,
+};
+
+export const DOWNLOAD_REGISTER_ACTION: HeaderAction = {
+  label: 'Download register',
+  icon: 'download-outline',
+};

@@ -1,7 +1,7 @@
 import type { Project, Scaffold } from '@putlog/domain';
 import type { Breadcrumb } from '../layout/headerProps';
 
-/** Returns the trail from Projects down to `project` and `scaffold`, as far as they are given. */
+/** Returns the breadcrumbs from Projects down to `project` and `scaffold`, as far as they are given. */
 export function getProjectBreadcrumbs(project?: Project, scaffold?: Scaffold): Breadcrumb[] {
   const breadcrumbs: Breadcrumb[] = [{ label: 'Projects', to: { screen: 'Projects' } }];
   if (project) {

@@ -13,15 +13,15 @@ import { type ScaffoldItem, selectTimeContext, useAppSelector } from '../../stor
 import { FIXED_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
-import { selectStaleDataLabel } from '../status/SyncBanner';
 import { EXPIRING_BADGE, PENDING_SYNC_BADGE, STATUS_APPEARANCE } from '../status/statusAppearance';
+import { selectStaleDataLabel } from '../status/SyncBanner';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
-function getStatusAdvice({ scaffold, assessment }: ScaffoldItem, now: number): string {
+function getStatusSubtitle({ scaffold, assessment }: ScaffoldItem, now: number): string {
   const remainingMs = Date.parse(scaffold.nextDueAt ?? '') - now;
   const duration = formatDuration(Math.abs(remainingMs)).replace(/ /g, '\u00A0');
   switch (assessment.status) {
@@ -50,7 +50,7 @@ function getStatusReason(
     : `Last result: ${STATUS_LABELS[lastInspection.result]}, ${inspectionTime}`;
 }
 
-/** The answer to "may I climb this?", with a live countdown. */
+/** The scaffold's effective status, with a countdown to its due time. */
 export function StatusPanel({ item }: { item: ScaffoldItem }): ReactNode {
   const {
     scaffold: { lastInspection, nextDueAt },
@@ -84,7 +84,7 @@ export function StatusPanel({ item }: { item: ScaffoldItem }): ReactNode {
           <Text variant="display" headingLevel={2} aria-live="polite" color={FIXED_COLORS.white}>
             {STATUS_LABELS[status]}
           </Text>
-          <Text color={FIXED_COLORS.white}>{getStatusAdvice(item, context.now)}</Text>
+          <Text color={FIXED_COLORS.white}>{getStatusSubtitle(item, context.now)}</Text>
         </Column>
       </Row>
       {status === 'safe' && lastInspection && nextDueAt !== null ? (

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { Row } from './Flex';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { OptionalTouchable } from './OptionalTouchable';
 import { Text } from './Text';
-import { type PressTarget, Touchable } from './Touchable';
+import type { PressTarget } from './Touchable';
 
 interface CardProps extends PressTarget {
   title?: string;
@@ -30,8 +31,8 @@ export function Card({
   onPress,
 }: CardProps): ReactNode {
   const styles = useStyles();
-  const content = (
-    <>
+  return (
+    <OptionalTouchable to={to} onPress={onPress} style={[styles.card, style]}>
       {title !== undefined && (
         <Row gap="sm" justify="space-between" isWrapping style={styles.titleRow}>
           <Row gap="sm" style={styles.title}>
@@ -49,14 +50,7 @@ export function Card({
         </Row>
       )}
       {children}
-    </>
-  );
-  return (to ?? onPress) ? (
-    <Touchable to={to} onPress={onPress} style={[styles.card, style]}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={[styles.card, style]}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Destination } from '../../navigation/routes';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { OptionalTouchable } from './OptionalTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const MAX_INLINE_VALUE_LENGTH = 60;
 
@@ -16,9 +16,8 @@ interface DetailRowProps {
 /** A label and its value, for a RowGroup. A long value moves under the label. */
 export function DetailRow({ label, value, to }: DetailRowProps): ReactNode {
   const isInline = value.length <= MAX_INLINE_VALUE_LENGTH && !value.includes('\n');
-  const rowStyle = [styles.row, isInline && styles.inlineRow];
-  const content = (
-    <>
+  return (
+    <OptionalTouchable to={to} style={[styles.row, isInline && styles.inlineRow]}>
       <Text tone="neutral" style={styles.label}>
         {label}
       </Text>
@@ -29,14 +28,7 @@ export function DetailRow({ label, value, to }: DetailRowProps): ReactNode {
       >
         {value}
       </Text>
-    </>
-  );
-  return to ? (
-    <Touchable to={to} style={rowStyle}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={rowStyle}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { OptionalTouchable } from './OptionalTouchable';
 import { Text } from './Text';
-import { type PressTarget, Touchable } from './Touchable';
+import type { PressTarget } from './Touchable';
 
 export interface ListRowProps
   extends PressTarget, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
@@ -14,8 +15,6 @@ export interface ListRowProps
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the icon tile. */
-  leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   /** Shown under the subtitle. */
@@ -27,15 +26,14 @@ export function ListRow({
   subtitle,
   icon,
   tone,
-  leading,
   trailing,
   children,
   ...controlProps
 }: ListRowProps): ReactNode {
   const isPressable = Boolean(controlProps.to ?? controlProps.onPress);
-  const content = (
-    <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+  return (
+    <OptionalTouchable {...controlProps} style={styles.row}>
+      {icon && <IconTile icon={icon} tone={tone} />}
       <Column flex={1}>
         <Text variant="strong">{title}</Text>
         {Boolean(subtitle) && (
@@ -46,14 +44,7 @@ export function ListRow({
         {children}
       </Column>
       {trailing ?? (isPressable && <Icon name="chevron-forward" size={18} />)}
-    </>
-  );
-  return isPressable ? (
-    <Touchable {...controlProps} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </OptionalTouchable>
   );
 }
 

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { Column } from './Flex';
+import { OptionalTouchable } from './OptionalTouchable';
 import { Text } from './Text';
-import { type PressTarget, Touchable } from './Touchable';
+import type { PressTarget } from './Touchable';
 
 export interface TableColumn {
   title: string;
@@ -32,18 +33,14 @@ interface TableRowProps extends PressTarget {
 
 export function TableRow({ columns, children, to, onPress }: TableRowProps): ReactNode {
   const styles = useStyles();
-  const rowStyle = [styles.row, styles.bodyRow];
-  const cells = columns.map(({ title, flex }, index) => (
-    <Column key={title} flex={flex} align="flex-start">
-      {children[index]}
-    </Column>
-  ));
-  return (to ?? onPress) ? (
-    <Touchable to={to} onPress={onPress} style={rowStyle}>
-      {cells}
-    </Touchable>
-  ) : (
-    <View style={rowStyle}>{cells}</View>
+  return (
+    <OptionalTouchable to={to} onPress={onPress} style={[styles.row, styles.bodyRow]}>
+      {columns.map(({ title, flex }, index) => (
+        <Column key={title} flex={flex} align="flex-start">
+          {children[index]}
+        </Column>
+      ))}
+    </OptionalTouchable>
   );
 }
 

@@ -14,7 +14,7 @@ import { usePlatformServices } from '../usePlatformServices';
 /** Keeps the planning out of the render that follows a save or a sync. */
 const DEBOUNCE_DELAY_MS = 300;
 
-/** Keeps the device's scheduled reminders in step with the cached due times. */
+/** Synchronises the device's scheduled reminders with the cached due times. */
 export function useLocalReminders(
   isPermitted: boolean,
   sentNotifications: ScaffoldNotification[] | undefined,

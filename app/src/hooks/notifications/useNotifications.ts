@@ -4,7 +4,7 @@ import { useGetNotificationsInfiniteQuery } from '../../services/api/notificatio
 import {
   refreshSnapshot,
   selectLastSyncedAt,
-  selectUser,
+  selectUserId,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
@@ -28,7 +28,7 @@ const POLLING_INTERVAL_MS = MINUTE_MS;
 export function useNotifications(openPath: (path: string) => void): void {
   const dispatch = useAppDispatch();
   const { pushGateway } = usePlatformServices();
-  const userId = useAppSelector((state) => selectUser(state)?.id);
+  const userId = useAppSelector(selectUserId);
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
   const permissionQuery = useGetPushPermissionQuery(undefined);
   const notificationsQuery = useGetNotificationsInfiniteQuery(undefined, {

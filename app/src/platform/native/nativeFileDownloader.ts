@@ -7,11 +7,15 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { AxiosHeaders } from 'axios';
 import Share from 'react-native-share';
+import {
+  assertContentType,
+  type DownloadRequest,
+  type FileDownloader,
+  STALL_TIMEOUT_MS,
+} from '../download';
 import { PlatformError } from '../PlatformError';
-import type { DownloadRequest, FileDownloader } from '../download';
 import { deleteFileIfExists } from './deleteFileIfExists';
 
-const STALL_TIMEOUT_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 200;
 
 /** Resolves for every HTTP status. Rejects on a network failure, and at once on an abort. */
@@ -46,10 +50,7 @@ function transferFile(
 function validateResponse({ headers, bytesWritten }: DownloadResultT, mimeType: string): void {
   // The case of the header names differs between platforms and HTTP versions.
   const responseHeaders = AxiosHeaders.from(headers);
-  const contentType = String(responseHeaders.get('content-type'));
-  if (!contentType.startsWith(mimeType)) {
-    throw new Error(`Content-Type must be ${mimeType}, received "${contentType}"`);
-  }
+  assertContentType(String(responseHeaders.get('content-type')), mimeType);
   // The Content-Length of a compressed response does not count the bytes that are written.
   const hasLength =
     responseHeaders.has('content-length') && !responseHeaders.has('content-encoding');

@@ -7,12 +7,11 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import type { LocationProvider, LocationResult } from '../device';
+import { POSITION_TIME_LIMITS, toLocationResult } from '../geolocation';
 
 const POSITION_OPTIONS: GeoOptions = {
   accuracy: { android: 'high', ios: 'nearestTenMeters' },
-  // The library defaults both to infinity.
-  timeout: 20_000,
-  maximumAge: 30_000,
+  ...POSITION_TIME_LIMITS,
   // Android uses GPS alone when the user declines Google's location accuracy dialog.
   forceRequestLocation: true,
 };
@@ -29,10 +28,7 @@ async function requestLocationAccess(): Promise<PermissionStatus[]> {
 function measurePosition(): Promise<LocationResult> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
-      ({ coords, timestamp: measuredAt }) => {
-        const { latitude: lat, longitude: lng, accuracy: accuracyMetres } = coords;
-        resolve({ status: 'found', position: { lat, lng, accuracyMetres, measuredAt } });
-      },
+      (reading) => resolve(toLocationResult(reading)),
       () => resolve({ status: 'unavailable' }),
       POSITION_OPTIONS,
     );

@@ -1,16 +1,13 @@
 import type { Connectivity, Haptics, LinkHandler, LocationProvider } from '../device';
+import { POSITION_TIME_LIMITS, toLocationResult } from '../geolocation';
 
-const POSITION_OPTIONS = { enableHighAccuracy: true, timeout: 20_000, maximumAge: 30_000 };
+const POSITION_OPTIONS = { enableHighAccuracy: true, ...POSITION_TIME_LIMITS };
 
 export const webLocationProvider: LocationProvider = {
   getCurrentPosition: () =>
     new Promise((resolve) => {
       navigator.geolocation.getCurrentPosition(
-        ({ coords, timestamp }) => {
-          const { latitude: lat, longitude: lng, accuracy: accuracyMetres } = coords;
-          const position = { lat, lng, accuracyMetres, measuredAt: timestamp };
-          resolve({ status: 'found', position });
-        },
+        (reading) => resolve(toLocationResult(reading)),
         (error) => {
           resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' });
         },

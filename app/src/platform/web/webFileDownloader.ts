@@ -1,7 +1,6 @@
+import { assertContentType, type FileDownloader, STALL_TIMEOUT_MS } from '../download';
 import { PlatformError } from '../PlatformError';
-import type { FileDownloader } from '../download';
 
-const STALL_TIMEOUT_MS = 30_000;
 /** The browser reads the object URL after the click, and reports no completion. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
@@ -45,10 +44,7 @@ export const webFileDownloader: FileDownloader = {
       if (response.status !== 200) {
         return { outcome: 'refused', status: response.status, body: await response.text() };
       }
-      const contentType = response.headers.get('content-type') ?? '';
-      if (!contentType.startsWith(mimeType)) {
-        throw new Error(`Content-Type must be ${mimeType}, received "${contentType}"`);
-      }
+      assertContentType(response.headers.get('content-type') ?? '', mimeType);
       const totalBytes = getTotalBytes(response.headers);
       const file = await readBody(response, (receivedBytes) => {
         clearTimeout(stallTimer);

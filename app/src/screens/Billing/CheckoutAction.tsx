@@ -1,5 +1,6 @@
 import type { Billing } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { formatSupportContact } from '../../components/account/formatSupportContact';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -20,7 +21,7 @@ export function CheckoutAction({ label, billing }: CheckoutActionProps): ReactNo
     await linkHandler.openUrl(checkoutUrl);
   });
   if (billing?.isCheckoutAvailable === false) {
-    const contact = billing.supportEmail ?? 'whoever runs Putlog for your company';
+    const contact = formatSupportContact(billing.supportEmail);
     return <Banner title="Online payment is not set up" message={`To pay, contact ${contact}.`} />;
   }
   return (

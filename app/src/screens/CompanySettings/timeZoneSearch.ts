@@ -6,17 +6,19 @@ const MAX_RESULT_COUNT = 8;
 /** Hermes has no `Intl.supportedValuesOf`, and users know their city better than its zone. */
 const SEARCH_INDEX = rawTimeZones.map(
   ({ name, group, countryName, mainCities, alternativeName }) => {
-    const placeNames = [countryName, ...mainCities].map(normalizeSearchText);
+    const locationNames = [countryName, ...mainCities].map(normalizeSearchText);
     const zoneNames = normalizeSearchText([alternativeName, name, ...group].join(' '));
-    return { name, placeNames, searchText: [...placeNames, zoneNames].join(' ') };
+    return { name, locationNames, searchText: [...locationNames, zoneNames].join(' ') };
   },
 );
 
 /** Returns zone names: exact matches of a city or country if there are any, or else partial ones. */
 export function searchTimeZones(query: string): string[] {
-  const placeName = normalizeSearchText(query).trim();
+  const locationName = normalizeSearchText(query).trim();
   const matchesQuery = createSearchMatcher(query);
-  const exactMatches = SEARCH_INDEX.filter(({ placeNames }) => placeNames.includes(placeName));
+  const exactMatches = SEARCH_INDEX.filter(({ locationNames }) =>
+    locationNames.includes(locationName),
+  );
   const matches =
     exactMatches.length > 0
       ? exactMatches

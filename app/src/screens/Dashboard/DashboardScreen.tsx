@@ -7,11 +7,11 @@ import { SyncBanner } from '../../components/status/SyncBanner';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { refreshSnapshot, selectCompany, useAppDispatch, useAppSelector } from '../../store';
 import { AttentionChips } from './AttentionChips';
-import { EmptyList } from './EmptyList';
-import { FirstSteps } from './FirstSteps';
+import { DashboardEmptyState } from './DashboardEmptyState';
+import { OnboardingSteps } from './OnboardingSteps';
 import { StatTiles } from './StatTiles';
-import { WideDashboard } from './WideDashboard';
 import { useDashboardList } from './useDashboardList';
+import { WideDashboard } from './WideDashboard';
 
 export default function DashboardScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -36,7 +36,7 @@ export default function DashboardScreen(): ReactNode {
       items={list.items}
       getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} />}
-      emptyContent={hasScaffolds ? <EmptyList list={list} /> : <FirstSteps />}
+      emptyContent={hasScaffolds ? <DashboardEmptyState list={list} /> : <OnboardingSteps />}
       onRefresh={() => dispatch(refreshSnapshot())}
     >
       <SubscriptionBanner />

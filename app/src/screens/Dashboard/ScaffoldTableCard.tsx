@@ -10,7 +10,7 @@ import { Text } from '../../components/ui/Text';
 import type { ScaffoldItem } from '../../store';
 import { SPACING } from '../../theme/tokens';
 import { AttentionChips } from './AttentionChips';
-import { EmptyList } from './EmptyList';
+import { DashboardEmptyState } from './DashboardEmptyState';
 import type { DashboardList } from './useDashboardList';
 
 const PAGE_SIZE = 15;
@@ -69,7 +69,7 @@ export function ScaffoldTableCard({ list }: { list: DashboardList }): ReactNode 
       accessory={<AttentionChips list={list} />}
     >
       {list.items.length === 0 ? (
-        <EmptyList list={list} />
+        <DashboardEmptyState list={list} />
       ) : (
         <PagedTable key={list.filter} items={list.items} />
       )}

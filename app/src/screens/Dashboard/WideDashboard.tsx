@@ -13,7 +13,7 @@ import { selectTimeContext, syncNow, useAppDispatch, useAppSelector } from '../.
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { DueChartCard } from './DueChartCard';
-import { FirstSteps } from './FirstSteps';
+import { OnboardingSteps } from './OnboardingSteps';
 import { ProjectsCard } from './ProjectsCard';
 import { ScaffoldTableCard } from './ScaffoldTableCard';
 import { StatTiles } from './StatTiles';
@@ -53,7 +53,7 @@ export function WideDashboard({ list }: { list: DashboardList }): ReactNode {
       <DraftBanner />
       <StatTiles list={list} />
       {list.counts.total === 0 ? (
-        <FirstSteps />
+        <OnboardingSteps />
       ) : (
         <TwoColumns leftShare={0.6715} minWindowWidth={1260}>
           <ScaffoldTableCard list={list} />

@@ -1,6 +1,8 @@
 import { forgotPasswordRequestSchema, PASSWORD_RESET_VALIDITY_MINUTES } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { EMAIL_INPUT_PROPS, FormTextField } from '../../components/form/FormField';
+import { EMAIL_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { formatSupportContact } from '../../components/account/formatSupportContact';
+import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { AuthScreen } from '../../components/layout/AuthScreen';
@@ -38,7 +40,7 @@ export default function ForgotPasswordScreen(): ReactNode {
     return (
       <AuthScreen
         title="Ask for a reset link"
-        subtitle={`Putlog is not set up to send email, so nothing was sent. Ask ${response.supportEmail ?? 'whoever runs Putlog for your company'} for a reset link for ${submittedEmail}.`}
+        subtitle={`Putlog is not set up to send email, so nothing was sent. Ask ${formatSupportContact(response.supportEmail)} for a reset link for ${submittedEmail}.`}
       >
         {signInLink}
       </AuthScreen>

@@ -3,13 +3,14 @@ import {
   CHECKLIST_LABELS,
   formatCoordinates,
   formatDateTime,
+  isUseProhibited,
   joinPhrases,
   STATUS_LABELS,
 } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { DownloadReportButton } from '../../components/download/DownloadReportButton';
-import { InspectionBadges } from '../../components/inspection/InspectionBadges';
 import { formatTickedCount } from '../../components/inspection/checklistText';
+import { InspectionBadges } from '../../components/inspection/InspectionBadges';
 import { PendingScreen } from '../../components/layout/PendingScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
@@ -63,7 +64,7 @@ export default function InspectionDetailScreen({
           >
             {status !== inspection.result && (
               <Banner
-                tone={STATUS_APPEARANCE[status].tone === 'danger' ? 'danger' : 'primary'}
+                tone={isUseProhibited(status) ? 'danger' : 'primary'}
                 title={`This is a past record. Status now: ${STATUS_LABELS[status]}`}
               />
             )}

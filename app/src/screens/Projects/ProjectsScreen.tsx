@@ -1,8 +1,8 @@
 import { formatNumber } from '@putlog/domain';
 import { type ReactNode, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
-import { ListScreen } from '../../components/layout/ListScreen';
 import type { HeaderAction } from '../../components/layout/headerProps';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { PROJECT_COLUMNS, ProjectRow } from '../../components/project/ProjectRow';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { SyncBanner } from '../../components/status/SyncBanner';
@@ -10,9 +10,9 @@ import { EmptyState, type EmptyStateProps } from '../../components/ui/EmptyState
 import { FilterChips } from '../../components/ui/FilterChips';
 import {
   refreshSnapshot,
+  selectActiveProjects,
   selectIsManager,
   selectMatchingProjects,
-  selectProjects,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
@@ -60,7 +60,7 @@ export default function ProjectsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ProjectFilter>('active');
   const isManager = useAppSelector(selectIsManager);
-  const activeCount = useAppSelector(selectProjects).filter(({ archived }) => !archived).length;
+  const activeCount = useAppSelector(selectActiveProjects).length;
   const matches = useAppSelector((state) => selectMatchingProjects(state, query));
   const matchesByFilter = {
     active: matches.filter(({ archived }) => !archived),

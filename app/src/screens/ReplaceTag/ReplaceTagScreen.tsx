@@ -17,10 +17,11 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { useToast } from '../../components/overlay/useToast';
 import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
-import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
 import { formatCurrentTag } from '../../components/scaffold/formatCurrentTag';
+import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
 import { ScanTagButton } from '../../components/scanner/ScanTagButton';
 import { TAG_CODE_INPUT_PROPS } from '../../components/scanner/tagCodeInputProps';
+import { getTagErrorFields } from '../../components/tag/getTagErrorFields';
 import { Card } from '../../components/ui/Card';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -63,11 +64,7 @@ function TagReplacementForm({
   >({
     schema: currentTagId ? replaceFormSchema : linkFormSchema,
     defaultValues: { newTagCode: tagCode ? formatTagCode(tagCode) : '', reason: undefined },
-    errorFields: {
-      TAG_NOT_FOUND: 'newTagCode',
-      TAG_ALREADY_LINKED: 'newTagCode',
-      TAG_RETIRED: 'newTagCode',
-    },
+    errorFields: getTagErrorFields('newTagCode'),
     confirmSubmit: (values) =>
       confirm({
         icon: 'swap-horizontal',

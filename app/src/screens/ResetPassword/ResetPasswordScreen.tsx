@@ -1,11 +1,8 @@
 import { PASSWORD_RESET_VALIDITY_MINUTES, resetPasswordRequestSchema } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import {
-  LinkFormScreen,
-  type LinkRefusals,
-  LinkStatusScreen,
-} from '../../components/account/LinkScreen';
-import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/newPasswordInputProps';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { LinkFormScreen } from '../../components/account/LinkFormScreen';
+import { type LinkRefusals, LinkStatusScreen } from '../../components/account/LinkStatusScreen';
 import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';

@@ -3,9 +3,13 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { DownloadRegisterSheet } from '../../components/download/DownloadRegisterSheet';
 import { DraftBanner } from '../../components/inspection/DraftBanner';
 import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
+import {
+  DOWNLOAD_REGISTER_ACTION,
+  type HeaderAction,
+  MENU_ACTION,
+} from '../../components/layout/headerProps';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
-import type { HeaderAction } from '../../components/layout/headerProps';
 import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
 import { StatusPanel } from '../../components/scaffold/StatusPanel';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
@@ -16,7 +20,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useNavigate } from '../../navigation/useNavigate';
 import { refreshSnapshot, type ScaffoldItem, useAppDispatch } from '../../store';
 import { HistoryCard } from './HistoryCard';
-import { ScaffoldFacts } from './ScaffoldFacts';
+import { ScaffoldAttributes } from './ScaffoldAttributes';
 import { ScaffoldMenu } from './ScaffoldMenu';
 
 export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
@@ -33,17 +37,8 @@ export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
   const closeSheet = (): void => setOpenSheet(null);
   const openRegister = (): void => setOpenSheet('register');
 
-  const menuAction: HeaderAction = {
-    label: 'More actions',
-    icon: 'ellipsis-horizontal',
-    isIconOnly: true,
-    onPress: () => setOpenSheet('menu'),
-  };
-  const registerAction: HeaderAction = {
-    label: 'Download register',
-    icon: 'download-outline',
-    onPress: openRegister,
-  };
+  const menuAction = { ...MENU_ACTION, onPress: () => setOpenSheet('menu') };
+  const registerAction = { ...DOWNLOAD_REGISTER_ACTION, onPress: openRegister };
   const tagAction: HeaderAction = {
     label: scaffold.currentTagId ? 'Replace tag' : 'Link a tag',
     icon: 'pricetag-outline',
@@ -87,7 +82,7 @@ export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
           <UnsentUnsafeBanner scaffoldId={scaffold.id} />
           <DraftBanner scaffoldId={scaffold.id} />
           <ReadOnlyBanner />
-          <ScaffoldFacts item={item} />
+          <ScaffoldAttributes item={item} />
         </>
         {hasPainted && <HistoryCard scaffoldId={scaffold.id} onDownloadRegister={openRegister} />}
       </TwoColumns>

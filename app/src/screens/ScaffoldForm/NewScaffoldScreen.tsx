@@ -9,13 +9,14 @@ import { useToast } from '../../components/overlay/useToast';
 import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
 import { ScanTagButton } from '../../components/scanner/ScanTagButton';
 import { TAG_CODE_INPUT_PROPS } from '../../components/scanner/tagCodeInputProps';
+import { getTagErrorFields } from '../../components/tag/getTagErrorFields';
 import { Card } from '../../components/ui/Card';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import {
   createScaffold,
+  selectActiveProjects,
   selectIsManager,
-  selectProjects,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
@@ -28,7 +29,7 @@ export default function NewScaffoldScreen({ route }: ScreenProps<'NewScaffold'>)
   const showToast = useToast();
   const { replace } = useNavigate();
   const isManager = useAppSelector(selectIsManager);
-  const activeProjects = useAppSelector(selectProjects).filter(({ archived }) => !archived);
+  const activeProjects = useAppSelector(selectActiveProjects);
   const initialProject = activeProjects.find(
     ({ id }) => id === projectId || activeProjects.length === 1,
   );
@@ -43,12 +44,7 @@ export default function NewScaffoldScreen({ route }: ScreenProps<'NewScaffold'>)
       description: '',
       notes: '',
     },
-    errorFields: {
-      DUPLICATE_REFERENCE: 'ref',
-      TAG_NOT_FOUND: 'tagCode',
-      TAG_ALREADY_LINKED: 'tagCode',
-      TAG_RETIRED: 'tagCode',
-    },
+    errorFields: { DUPLICATE_REFERENCE: 'ref', ...getTagErrorFields('tagCode') },
     onSubmit: (request) => dispatch(createScaffold(request)),
     onSuccess: (scaffold) => {
       showToast('Scaffold added');

@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { selectIsManager, useAppSelector } from '../../store';
 import { useTeam } from '../Team/useTeam';
-import { selectBillingSummary, selectTagSummary } from './summaries';
+import { selectBillingSummary, selectTagSummary } from './rowSubtitles';
 
 /** Mounted for managers only, because its queries are refused to inspectors. */
 function TeamRow(): ReactNode {

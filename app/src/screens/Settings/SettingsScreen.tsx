@@ -9,7 +9,7 @@ import { selectAppearance, selectCompany, selectUser, useAppSelector } from '../
 import { APPEARANCE_OPTIONS } from '../Appearance/appearanceOptions';
 import { CompanyRows } from './CompanyRows';
 import { ProfileCard } from './ProfileCard';
-import { describeNotificationPreferences, selectSyncSummary } from './summaries';
+import { describeNotificationPreferences, selectSyncSummary } from './rowSubtitles';
 
 export default function SettingsScreen(): ReactNode {
   const user = useAppSelector(selectUser);

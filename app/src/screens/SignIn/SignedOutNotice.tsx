@@ -15,7 +15,7 @@ export function SignedOutNotice(): ReactNode {
   if (session.status !== 'signedOut' || session.reason === null) return null;
   const { reason, unsentCount } = session;
   if (reason === 'requested' && unsentCount === 0) return null;
-  const remedy =
+  const instruction =
     reason === 'deactivated'
       ? 'Ask a manager to reactivate it, then sign in here'
       : 'Sign in again';
@@ -24,8 +24,8 @@ export function SignedOutNotice(): ReactNode {
       title={TITLES_BY_REASON[reason]}
       message={
         unsentCount > 0
-          ? `This device holds ${formatCount(unsentCount, 'unsent inspection')}. ${remedy} to send ${unsentCount === 1 ? 'it' : 'them'}.`
-          : `${remedy}.`
+          ? `This device holds ${formatCount(unsentCount, 'unsent inspection')}. ${instruction} to send ${unsentCount === 1 ? 'it' : 'them'}.`
+          : `${instruction}.`
       }
     />
   );

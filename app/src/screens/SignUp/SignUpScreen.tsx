@@ -1,7 +1,10 @@
 import { signUpRequestSchema, TRIAL_DAYS } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/newPasswordInputProps';
-import { EMAIL_INPUT_PROPS, FormTextField } from '../../components/form/FormField';
+import {
+  EMAIL_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+} from '../../components/account/credentialInputProps';
+import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { AuthScreen } from '../../components/layout/AuthScreen';

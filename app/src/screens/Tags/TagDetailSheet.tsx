@@ -12,14 +12,14 @@ import { useTagDescription } from './useTagDescription';
 
 const QR_CODE_SIZE = 231;
 
-/** An unassigned or linked tag's QR code, with its next step and a reprint. */
+/** An unassigned or linked tag's QR code, with navigation and reprint actions. */
 export function TagDetailSheet({ tag, onClose }: { tag: Tag; onClose: () => void }): ReactNode {
   const { code, scaffoldId } = tag;
   const { navigate } = useNavigate();
   const { scaffoldRef, projectName } = useTagDescription(tag);
   const [isPrinting, setIsPrinting] = useState(false);
 
-  function openNextStep(): void {
+  function openTagDestination(): void {
     onClose();
     navigate(
       scaffoldId
@@ -53,7 +53,7 @@ export function TagDetailSheet({ tag, onClose }: { tag: Tag; onClose: () => void
           </Column>
           <Button
             label={scaffoldId ? 'Open scaffold' : 'Link to a scaffold'}
-            onPress={openNextStep}
+            onPress={openTagDestination}
           />
           <Button
             label="Print this tag"

@@ -26,7 +26,7 @@ interface TagRowProps {
 /** A tag in the list: a card on a phone, a table row on a wide screen. */
 export const TagRow = memo(function TagRow({ tag, onOpen }: TagRowProps): ReactNode {
   const isWide = useIsWideLayout();
-  const { scaffoldRef, projectName, note } = useTagDescription(tag);
+  const { scaffoldRef, projectName, lastChangeText } = useTagDescription(tag);
   const badge = TAG_STATE_BADGES[tag.state];
   const pressTarget: PressTarget =
     tag.state === 'retired'
@@ -53,7 +53,7 @@ export const TagRow = memo(function TagRow({ tag, onOpen }: TagRowProps): ReactN
         </Text>
       </>
       <Text variant="detail" tone="neutral">
-        {note}
+        {lastChangeText}
       </Text>
     </TableRow>
   ) : (
@@ -66,7 +66,7 @@ export const TagRow = memo(function TagRow({ tag, onOpen }: TagRowProps): ReactN
             <Badge {...badge} />
           </Row>
           <Text variant="detail" tone="neutral" numberOfLines={1}>
-            {joinPhrases([scaffoldRef, tag.state === 'linked' ? projectName : note])}
+            {joinPhrases([scaffoldRef, tag.state === 'linked' ? projectName : lastChangeText])}
           </Text>
         </Column>
       </Row>

@@ -1,8 +1,8 @@
 import { formatCount, TAG_STATES } from '@putlog/domain';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
-import { ListScreen } from '../../components/layout/ListScreen';
 import type { HeaderAction } from '../../components/layout/headerProps';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Sheet } from '../../components/overlay/Sheet';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { SyncBanner } from '../../components/status/SyncBanner';
@@ -12,13 +12,18 @@ import { FilterChips, type FilterOption } from '../../components/ui/FilterChips'
 import { Row } from '../../components/ui/Flex';
 import { useConnectionGuard } from '../../hooks/useConnectionGuard';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { selectTag, selectWriteAccess, useAppSelector } from '../../store';
+import {
+  selectTag,
+  selectUnassignedTagCount,
+  selectWriteAccess,
+  useAppSelector,
+} from '../../store';
 import { GenerateTagsSheet } from './GenerateTagsSheet';
 import { PrintTagsForm } from './PrintTagsForm';
 import { TagDetailSheet } from './TagDetailSheet';
 import { TAG_COLUMNS, TagRow } from './TagRow';
+import { selectMatchingTags, type TagFilter } from './tagSelectors';
 import { TagsEmptyState } from './TagsEmptyState';
-import { selectMatchingTags, selectUnassignedTagCount, type TagFilter } from './tagSelectors';
 import { TAG_STATE_BADGES } from './tagStateBadges';
 
 const ORDER_ACTION: HeaderAction = {

@@ -37,8 +37,3 @@ export const selectMatchingTags = createSelector(
     return tagsByFilter;
   },
 );
-
-export const selectUnassignedTagCount = createSelector(
-  [selectTags],
-  (tags) => tags.filter(({ state }) => state === 'unassigned').length,
-);

@@ -5,7 +5,7 @@ interface TagDescription {
   scaffoldRef: string | undefined;
   projectName: string | undefined;
   /** The latest change, such as "Lost, 5 Jan 2027". */
-  note: string;
+  lastChangeText: string;
 }
 
 export function useTagDescription({ scaffoldId, retirement }: Tag): TagDescription {
@@ -18,7 +18,7 @@ export function useTagDescription({ scaffoldId, retirement }: Tag): TagDescripti
   return {
     scaffoldRef: item?.scaffold.ref,
     projectName: item?.project.name,
-    note: changedAt
+    lastChangeText: changedAt
       ? `${changeLabel}, ${formatZonedTime(changedAt, timeZone, 'd MMM yyyy')}`
       : 'Ready to link',
   };

@@ -1,7 +1,8 @@
 import { createInviteRequestSchema, type Invite } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { EMAIL_INPUT_PROPS, FormTextField } from '../../components/form/FormField';
+import { EMAIL_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useSendInviteMutation } from '../../services/api/invitesApi';

@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { type TableColumn, TableRow } from '../../components/ui/Table';
 import { Text } from '../../components/ui/Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { selectUser, useAppSelector } from '../../store';
+import { selectUserId, useAppSelector } from '../../store';
 
 export const MEMBER_COLUMNS: TableColumn[] = [
   { title: 'Member', flex: 5 },
@@ -20,7 +20,7 @@ export const MEMBER_COLUMNS: TableColumn[] = [
 
 export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }): ReactNode {
   const isWide = useIsWideLayout();
-  const isCurrentUser = useAppSelector(selectUser)?.id === member.id;
+  const isCurrentUser = useAppSelector(selectUserId) === member.id;
   const name = (
     <Text variant="strong" numberOfLines={2}>
       {isCurrentUser ? `${member.name} (you)` : member.name}

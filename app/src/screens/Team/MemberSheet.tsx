@@ -9,7 +9,7 @@ import { useUpdateMemberMutation } from '../../services/api/membersApi';
 import {
   getErrorMessage,
   refreshSnapshot,
-  selectUser,
+  selectUserId,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
@@ -26,7 +26,7 @@ export function MemberSheet({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
-  const isCurrentUser = useAppSelector(selectUser)?.id === member.id;
+  const isCurrentUser = useAppSelector(selectUserId) === member.id;
   const [role, setRole] = useState(member.role);
   const [updateMember, { error, isLoading, originalArgs }] = useUpdateMemberMutation();
   const isSavingRole = isLoading && originalArgs?.role !== undefined;

@@ -1,5 +1,5 @@
 import type { Page, Scaffold } from '@putlog/domain';
-import { baseApi } from './baseApi';
+import { baseApi, CURSOR_PAGINATION_OPTIONS } from './baseApi';
 import { scaffoldRequests } from './scaffoldRequests';
 
 export const dismantledScaffoldsApi = baseApi
@@ -7,10 +7,7 @@ export const dismantledScaffoldsApi = baseApi
   .injectEndpoints({
     endpoints: (build) => ({
       getDismantledScaffolds: build.infiniteQuery<Page<Scaffold>, string, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: ({ nextCursor }) => nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGINATION_OPTIONS,
         query: ({ queryArg: projectId, pageParam }) =>
           scaffoldRequests.listScaffolds({
             project_id: projectId,

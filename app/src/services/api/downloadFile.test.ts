@@ -29,7 +29,7 @@ async function prepareDownload(member = manager) {
     downloadFile(
       { ...device.services, fileDownloader: { downloadFile: transferFile } },
       downloadRequests.getRegister({ url: `/projects/${id}`, name }, { from: '2027-01-04' }, 'csv'),
-      { getHeaders: (forceRefresh) => device.dispatch(getAuthorizationHeaders({ forceRefresh })) },
+      { getHeaders: (forceRefresh) => device.dispatch(getAuthorizationHeaders(forceRefresh)) },
     );
   return { device, transferFile, startDownload };
 }

@@ -3,7 +3,7 @@ import {
   type NotificationPage,
   notificationPageSchema,
 } from '@putlog/domain';
-import { baseApi } from './baseApi';
+import { baseApi, CURSOR_PAGINATION_OPTIONS } from './baseApi';
 import { noContentSchema } from './transport';
 
 export const notificationsApi = baseApi
@@ -11,10 +11,7 @@ export const notificationsApi = baseApi
   .injectEndpoints({
     endpoints: (build) => ({
       getNotifications: build.infiniteQuery<NotificationPage, undefined, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: ({ nextCursor }) => nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGINATION_OPTIONS,
         query: ({ pageParam }) => ({
           url: '/notifications',
           params: { cursor: pageParam ?? undefined },

@@ -8,6 +8,7 @@ import {
   sessionResponseSchema,
 } from '@putlog/domain';
 import { baseApi } from './baseApi';
+import { sessionRequests } from './sessionRequests';
 
 const passwordsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -30,13 +31,7 @@ const passwordsApi = baseApi.injectEndpoints({
       }),
     }),
     resetPassword: build.mutation<SessionResponse, ResetPasswordRequest>({
-      query: (data) => ({
-        url: '/auth/password/reset',
-        method: 'POST',
-        data,
-        schema: sessionResponseSchema,
-        isPublic: true,
-      }),
+      query: sessionRequests.resetPassword,
     }),
     changePassword: build.mutation<SessionResponse, ChangePasswordRequest>({
       query: (data) => ({

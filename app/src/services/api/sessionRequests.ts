@@ -1,5 +1,6 @@
 import {
   type AcceptInviteRequest,
+  type ResetPasswordRequest,
   type SessionResponse,
   sessionResponseSchema,
   type SignInRequest,
@@ -16,6 +17,7 @@ export const sessionRequests = {
   signUp: (data: SignUpRequest) => buildSessionRequest('/auth/signup', data),
   signIn: (data: SignInRequest) => buildSessionRequest('/auth/login', data),
   acceptInvite: (data: AcceptInviteRequest) => buildSessionRequest('/auth/invite/accept', data),
+  resetPassword: (data: ResetPasswordRequest) => buildSessionRequest('/auth/password/reset', data),
   signOut: (refreshToken: string | null): ApiRequest<null> => ({
     url: '/auth/logout',
     method: 'POST',

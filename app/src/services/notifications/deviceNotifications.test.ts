@@ -155,7 +155,7 @@ describe('announceNotifications', () => {
     ).toMatchObject([{ title: '1 scaffold has expired' }]);
   });
 
-  test('starts afresh after clearDeviceNotifications', async () => {
+  test('resets the reminders and the announcement log on clearDeviceNotifications', async () => {
     await announceItems([]);
     await scheduleScaffoldReminders([scaffold]);
     await clearDeviceNotifications(services);

@@ -1,5 +1,5 @@
 import type { HistoryFilter, HistoryPage, Inspection } from '@putlog/domain';
-import { baseApi } from '../../services/api/baseApi';
+import { baseApi, CURSOR_PAGINATION_OPTIONS } from '../../services/api/baseApi';
 import { inspectionRequests } from '../../services/api/inspectionRequests';
 import { scaffoldRequests } from '../../services/api/scaffoldRequests';
 import {
@@ -64,10 +64,7 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getHistory: build.infiniteQuery<HistoryPage, HistoryArguments, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({ nextCursor }) => nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGINATION_OPTIONS,
       queryFn: ({ queryArg, pageParam }, api) =>
         runQueryThunk(api, fetchHistoryPage(queryArg, pageParam ?? undefined)),
     }),

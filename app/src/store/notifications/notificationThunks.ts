@@ -53,7 +53,7 @@ export function updateReminders(source: ReminderSource): AppThunk {
 }
 
 /** Android also unmounts the app when its activity closes, and reminders must outlive that. */
-export function clearNotificationsIfSignedOut(userId: string | undefined): AppThunk {
+export function clearNotificationsIfSignedOut(userId: string | null): AppThunk {
   return (_dispatch, getState, services) => {
     if (selectUserId(getState()) !== userId)
       clearDeviceNotifications(services).catch(ignoreFailure);

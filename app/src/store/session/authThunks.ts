@@ -51,8 +51,8 @@ export function signOut(): AsyncAppThunk {
 }
 
 /** For requests that bypass the HTTP client. Pass `forceRefresh` after a 401. */
-export function getAuthorizationHeaders({ forceRefresh = false } = {}): AsyncAppThunk<
-  Record<string, string>
-> {
+export function getAuthorizationHeaders(
+  forceRefresh: boolean,
+): AsyncAppThunk<Record<string, string>> {
   return (_dispatch, _getState, { httpClient }) => httpClient.getAuthorizationHeaders(forceRefresh);
 }

@@ -3,6 +3,7 @@ import { sessionFormat } from '../../services/sync/deviceRecords';
 import { getCacheKey, SESSION_KEY } from '../../services/sync/storageKeys';
 import { listKeys, removeKeys } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
+import { selectQueueItems } from '../queue/queueSelectors';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectUserId } from './sessionSelectors';
 import { resetUserData, setSession, type SignOutReason } from './sessionSlice';
@@ -11,7 +12,7 @@ import { resetUserData, setSession, type SignOutReason } from './sessionSlice';
 export function unloadUser(reason: SignOutReason | null): AsyncAppThunk {
   return async (dispatch, getState, { httpClient, keyValueStore }) => {
     const userId = selectUserId(getState());
-    const unsentCount = getState().queue.items.length;
+    const unsentCount = selectQueueItems(getState()).length;
     httpClient.clearSession();
     dispatch(setSession({ status: 'signedOut', reason, unsentCount }));
     if (!userId) return;

@@ -27,6 +27,10 @@ export const selectProjects = createSelector([selectProjectsById], (projects) =>
   sortNaturally([...projects.values()], ({ name }) => name),
 );
 
+export const selectActiveProjects = createSelector([selectProjects], (projects) =>
+  projects.filter(({ archived }) => !archived),
+);
+
 const selectProjectSearchTexts = createSelector([selectProjects], (projects) =>
   projects.map(({ name, client, address }) =>
     normalizeSearchText([name, client, address].join(' ')),

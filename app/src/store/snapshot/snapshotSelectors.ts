@@ -77,3 +77,8 @@ export const selectTags = createSelector(
   [selectBaseTagsByCode, selectChangedRows],
   (baseTags, { tags }) => [...new Map([...baseTags, ...tags]).values()],
 );
+
+export const selectUnassignedTagCount = createSelector(
+  [selectTags],
+  (tags) => tags.filter(({ state }) => state === 'unassigned').length,
+);

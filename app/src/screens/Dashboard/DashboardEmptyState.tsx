@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import type { DashboardList } from './useDashboardList';
 
-export function EmptyList({ list: { filter, setFilter } }: { list: DashboardList }): ReactNode {
+export function DashboardEmptyState({
+  list: { filter, setFilter },
+}: {
+  list: DashboardList;
+}): ReactNode {
   return filter === 'attention' ? (
     <EmptyState
       icon="checkmark-done"

@@ -1,5 +1,13 @@
 import { MIN_PASSWORD_LENGTH } from '@putlog/domain';
 
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'you@company.com',
+} as const;
+
 export const NEW_PASSWORD_INPUT_PROPS = {
   hint: `At least ${MIN_PASSWORD_LENGTH} characters`,
   autoComplete: 'new-password',

@@ -3,14 +3,12 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { selectIsManager, selectProjects, useAppSelector } from '../../store';
+import { selectActiveProjects, selectIsManager, useAppSelector } from '../../store';
 
 /** Shown while the company has no scaffold in service. */
-export function FirstSteps(): ReactNode {
+export function OnboardingSteps(): ReactNode {
   const isManager = useAppSelector(selectIsManager);
-  const project = useAppSelector((state) =>
-    selectProjects(state).find(({ archived }) => !archived),
-  );
+  const [project] = useAppSelector(selectActiveProjects);
   if (!isManager) {
     return (
       <Card>

@@ -9,9 +9,9 @@ import { Text } from '../../components/ui/Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../theme/tokens';
 
-export function ProjectFacts({ project }: { project: Project }): ReactNode {
+export function ProjectAttributes({ project }: { project: Project }): ReactNode {
   const isWide = useIsWideLayout();
-  const allFacts: { icon: IconName; text: string | null }[] = [
+  const allAttributes: { icon: IconName; text: string | null }[] = [
     { icon: 'briefcase-outline', text: project.client },
     { icon: 'location-outline', text: project.address },
     { icon: 'navigate-outline', text: formatCoordinates(project) },
@@ -20,12 +20,12 @@ export function ProjectFacts({ project }: { project: Project }): ReactNode {
       text: isWide ? `Inspect every ${formatInterval(project.intervalDays)}` : null,
     },
   ];
-  const facts = allFacts.filter(({ text }) => text);
+  const attributes = allAttributes.filter(({ text }) => text);
   return (
-    facts.length > 0 && (
+    attributes.length > 0 && (
       <Card style={styles.card}>
-        {facts.map(({ icon, text }) => (
-          <Row key={icon} gap="sm" style={styles.fact}>
+        {attributes.map(({ icon, text }) => (
+          <Row key={icon} gap="sm" style={styles.attribute}>
             <Icon name={icon} size={18} />
             <Text variant="detail" numberOfLines={3}>
               {text}
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     paddingVertical: SPACING.md,
   },
-  fact: { maxWidth: '100%' },
+  attribute: { maxWidth: '100%' },
 });

@@ -6,22 +6,20 @@ import {
   NOTIFICATION_KINDS,
   type NotificationPreferences,
 } from '@putlog/domain';
-import { createSelector } from '@reduxjs/toolkit';
 import {
   type RootState,
   selectCompany,
   selectIsOnline,
   selectLastSyncedAt,
   selectQueueCounts,
-  selectTags,
   selectTimeContext,
+  selectUnassignedTagCount,
   selectWriteAccess,
 } from '../../store';
 
-export const selectTagSummary = createSelector([selectTags], (tags) => {
-  const unassignedCount = tags.filter(({ state }) => state === 'unassigned').length;
-  return joinPhrases([`${formatNumber(unassignedCount)} spare`, 'print more']);
-});
+export function selectTagSummary(state: RootState): string {
+  return joinPhrases([`${formatNumber(selectUnassignedTagCount(state))} spare`, 'print more']);
+}
 
 export function selectBillingSummary(state: RootState): string {
   const { isAllowed, remainingDays } = selectWriteAccess(state);

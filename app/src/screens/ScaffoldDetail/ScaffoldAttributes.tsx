@@ -13,14 +13,18 @@ import { type ScaffoldItem, selectTimeContext, useAppSelector } from '../../stor
 
 const QR_CODE_SIZE = 104;
 
-export function ScaffoldFacts({ item: { scaffold, project } }: { item: ScaffoldItem }): ReactNode {
+export function ScaffoldAttributes({
+  item: { scaffold, project },
+}: {
+  item: ScaffoldItem;
+}): ReactNode {
   const isWide = useIsWideLayout();
   const linkTime = useAppSelector(
     (state) =>
       scaffold.tagLinkedAt && formatDateTime(scaffold.tagLinkedAt, selectTimeContext(state)),
   );
   const cardTagCode = isWide ? scaffold.currentTagCode : null;
-  const facts = {
+  const attributes = {
     Client: isWide && project.client,
     Location: scaffold.location,
     Tag: cardTagCode === null && formatCurrentTag(scaffold),
@@ -37,7 +41,7 @@ export function ScaffoldFacts({ item: { scaffold, project } }: { item: ScaffoldI
           value={project.name}
           to={{ screen: 'ProjectDetail', params: { projectId: project.id } }}
         />
-        {Object.entries(facts).map(([label, value]) =>
+        {Object.entries(attributes).map(([label, value]) =>
           value ? <DetailRow key={label} label={label} value={value} /> : null,
         )}
       </RowGroup>

@@ -1,0 +1,3 @@
+export function formatSupportContact(supportEmail: string | null): string {
+  return supportEmail ?? 'whoever runs Putlog for your company';
+}
