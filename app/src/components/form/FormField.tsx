@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from './TextField';
 import type { SchemaForm } from './useSchemaForm';
 
@@ -15,13 +16,19 @@ function useFieldProps<Input extends FieldValues, Output>({
 }: FormFieldProps<Input, Output>): [TextFieldProps, (value: string | number) => void] {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onBlur, onChange } = field;
+  // A phone keyboard's Done key only closes the keyboard; Go submits.
+  const shouldSubmitOnEnter =
+    Platform.OS === 'web'
+      ? !props.multiline
+      : props.secureTextEntry === true || props.enterKeyHint === 'go';
   const fieldProps: TextFieldProps = {
     ref,
     value: String((value as string | number | null | undefined) ?? ''),
     error: fieldState.error?.message,
     onBlur,
-    ...(!props.multiline && {
-      enterKeyHint: 'done',
+    ...(!props.multiline && { enterKeyHint: 'done' }),
+    ...(shouldSubmitOnEnter && {
+      enterKeyHint: 'go',
       submitBehavior: 'submit',
       onSubmitEditing: form.submit,
     }),

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { createStylesHook, useColors } from '../../theme/useTheme';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -64,6 +64,8 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          // iOS scrolls the page to a focused multiline field only when the field itself cannot scroll.
+          scrollEnabled={Platform.OS === 'ios' ? !inputProps.multiline : undefined}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

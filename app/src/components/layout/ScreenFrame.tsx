@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
+import { FIXED_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { Column } from '../ui/Flex';
@@ -27,8 +28,10 @@ export function ScreenFrame({ footer, children, ...props }: ScreenFrameProps): R
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isWide ? (
-        <View style={[columnStyle, { paddingTop: insets.top }]}>
-          <WideHeader {...props} />
+        <View style={[styles.statusBarBackground, { borderTopWidth: insets.top }]}>
+          <View style={columnStyle}>
+            <WideHeader {...props} />
+          </View>
         </View>
       ) : (
         <PhoneHeader {...props} />
@@ -46,6 +49,7 @@ export function ScreenFrame({ footer, children, ...props }: ScreenFrameProps): R
 }
 
 const useStyles = createStylesHook((colors) => ({
+  statusBarBackground: { borderTopColor: FIXED_COLORS.header },
   screen: { flex: 1, backgroundColor: colors.background },
   footer: {
     paddingTop: SPACING.md,

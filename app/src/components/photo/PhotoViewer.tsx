@@ -46,7 +46,16 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
     />
   );
   return (
-    <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.viewer,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        },
+      ]}
+    >
       <Row gap="sm" style={styles.bar}>
         <Button label="Close" icon="close" isIconOnly variant="inverted" onPress={onClose} />
         <Column flex={1} align="center" aria-live="polite">

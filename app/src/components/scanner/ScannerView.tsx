@@ -74,7 +74,11 @@ export function ScannerView({
         style={Boolean(manualEntry) && camera.status === 'ready' && styles.dimmed}
         contentContainerStyle={[
           styles.content,
-          { paddingTop: insets.top + SPACING.sm, paddingBottom: insets.bottom + SPACING.xxl },
+          {
+            paddingTop: insets.top + SPACING.sm,
+            paddingBottom: insets.bottom + SPACING.xxl,
+            paddingHorizontal: Math.max(insets.left, insets.right) + SPACING.md,
+          },
         ]}
       >
         <Row style={styles.header}>
@@ -138,7 +142,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xl,
-    paddingHorizontal: SPACING.md,
   },
   header: { alignSelf: 'stretch', zIndex: 1 },
   title: { flex: 1, marginRight: TOUCH_TARGET.regular },

@@ -53,7 +53,7 @@ export function HistoryCard({ scaffoldId, onDownloadRegister }: HistoryCardProps
             label="Download register"
             variant="text"
             onPress={onDownloadRegister}
-            style={{ margin: -SPACING.sm }}
+            style={{ flexGrow: 1, margin: -SPACING.sm }}
           />
         )
       }

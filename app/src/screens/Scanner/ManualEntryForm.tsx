@@ -31,6 +31,7 @@ export function ManualEntryForm({ shouldFocus, onSubmit }: ManualEntryFormProps)
         label="Tag code"
         hint="Printed beside the QR code on the tag"
         autoFocus={shouldFocus}
+        enterKeyHint="go"
         {...TAG_CODE_INPUT_PROPS}
       />
       <SubmitButton form={form} label="Look up tag" />
