@@ -1,16 +1,18 @@
 import { DAY_MS, formatTagCode, getTagPayload, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import { signUpCompany } from '@putlog/server/test/accounts';
 import { createScaffold, createTagCodes, recordInspection } from '@putlog/server/test/scaffolds';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { createErrorResponse } from '../../test/network';
 import {
   advanceTimers,
   createPhone,
+  fillField,
   findStatusText,
   pressControl,
   renderApp,
   scanTag,
   server,
+  setConnected,
 } from '../../test/renderApp';
 import { getInspections } from '../../test/serverState';
 
@@ -38,12 +40,8 @@ async function saveInspection(result, photoCount = 0) {
   await pressControl('Save inspection');
 }
 
-function setConnected(isConnected, shouldNotify = true) {
-  return act(async () => phone.connectivity.setConnected(isConnected, { shouldNotify }));
-}
-
 describe('scanning', () => {
-  it('records a clean inspection in four taps and returns to the camera', async () => {
+  it('records a Safe inspection in four taps and returns to the camera', async () => {
     await renderApp(phone);
     await openScaffold();
     await findStatusText('Incomplete');
@@ -58,6 +56,24 @@ describe('scanning', () => {
     expect(phone.qrScanner.isActive()).toBe(false);
     await pressControl('Scan next tag');
     expect(phone.qrScanner.isActive()).toBe(true);
+  });
+
+  it('saves without coordinates, and says so, when the position is 2 hours old', async () => {
+    const measuredAt = phone.deviceClock.getTime() - 120 * MINUTE_MS;
+    const position = { lat: 53.8, lng: -1.5, accuracyMetres: 8, measuredAt };
+    phone.locationProvider.getCurrentPosition = () =>
+      Promise.resolve({ status: 'found', position });
+    await renderApp(phone);
+    await openScaffold();
+    await pressControl('New inspection');
+    await screen.findByText(/will save without coordinates/);
+
+    await pressControl('Unsafe');
+    await pressControl('Save inspection');
+
+    await screen.findByText('Saved without coordinates');
+    await screen.findByText('Sent to the office');
+    expect(await getInspections(manager, scaffold)).toMatchObject([{ lat: null, lng: null }]);
   });
 
   it('looks up and navigates once for 30 frames, and scans again after Back', async () => {
@@ -97,7 +113,7 @@ describe('scanning', () => {
       expect(screen.getByText(expectedReason)).toBeOnTheScreen();
 
       const typedCode = ` ${formatTagCode(scaffold.currentTagCode).toLowerCase()} `;
-      fireEvent.changeText(screen.getByLabelText('Tag code'), typedCode);
+      await fillField('Tag code', typedCode);
       await pressControl('Look up tag');
 
       await findStatusText('Incomplete');
@@ -133,7 +149,7 @@ describe('offline', () => {
     await renderApp(phone);
     await openScaffold();
     await screen.findByText('Scaffold added and tag linked');
-    await setConnected(false);
+    await setConnected(phone, false);
     await saveInspection('Unsafe', 2);
     await screen.findByText('Saved without coordinates');
 
@@ -146,7 +162,7 @@ describe('offline', () => {
     expect(phone.instanceCoordinator.closeGuardCount).toBe(1);
     const historyRow = screen.getByText('Inspected: Unsafe');
 
-    await setConnected(true);
+    await setConnected(phone, true);
 
     await waitFor(() => expect(screen.queryAllByText(/Pending sync|of 2 photos/).length).toBe(0));
     expect((await getInspections(manager, scaffold))[0].photos).toHaveLength(2);
@@ -157,13 +173,13 @@ describe('offline', () => {
 
   it('uploads on the backoff timer when the server returns without a connectivity event', async () => {
     await renderApp(phone);
-    await setConnected(false, false);
+    await setConnected(phone, false, { shouldNotify: false });
     await openScaffold();
     await saveInspection('Safe');
     await findStatusText('Pending sync');
     phone.blockedUrls.add('/sync/tags');
 
-    await setConnected(true, false);
+    await setConnected(phone, true, { shouldNotify: false });
     await advanceTimers(60_000);
 
     await screen.findByText('Sent to the office');
@@ -173,11 +189,11 @@ describe('offline', () => {
   it('reports a missing photo file on the Sync screen until the user skips it', async () => {
     await renderApp(phone);
     await openScaffold();
-    await setConnected(false);
+    await setConnected(phone, false);
     await saveInspection('Safe', 3);
     await pressControl(/^Saved on this device/);
     await phone.photoFileStore.deleteFile([...phone.photoFileStore.dataUrisByPhotoId.keys()][0]);
-    await setConnected(true, false);
+    await setConnected(phone, true, { shouldNotify: false });
 
     await pressControl('Sync now');
 
@@ -217,7 +233,7 @@ describe('offline', () => {
     await renderApp(phone);
     await openScaffold();
     await screen.findByText('Inspected: Safe');
-    await setConnected(false);
+    await setConnected(phone, false);
     await findStatusText('Safe');
 
     phone.deviceClock.offsetMs += 6 * MINUTE_MS;
@@ -230,7 +246,7 @@ describe('offline', () => {
 it.each([
   ['incomplete', 'Do not use. It is now Incomplete.'],
   ['safe', /^Inspected again/],
-])('words an Unsafe alert after a later %s result as %s', async (result, expectedText) => {
+])('describes an Unsafe alert after a later %s result as %s', async (result, expectedText) => {
   await recordInspection(server, manager, scaffold, { result: 'unsafe' });
   await recordInspection(server, manager, scaffold, { result });
   await renderApp(phone);

@@ -27,7 +27,7 @@ function createTableSchema<Row extends object>(
       const parsed = isDeepEqual(previous, input) ? previous : rowSchema.safeParse(input).data;
       if (!parsed) {
         context.addIssue(`invalid row at index ${rows.length}`);
-        return z.NEVER;
+        return rows;
       }
       // Parsing strips the fields that a newer server has added.
       const row = reuseIfEqual(previous, parsed);

@@ -1,7 +1,8 @@
-import { getReportedTime, inspectionRequestSchema, MINUTE_MS } from '@putlog/domain';
+import { getReportedTime, inspectionRequestSchema } from '@putlog/domain';
 import { v4 as createUuid } from 'uuid';
 import type { Position } from '../../platform/device';
 import { AppError } from '../../services/failure';
+import { isPositionFresh } from '../../services/isPositionFresh';
 import { readDraft, type StoredDraft } from '../../services/sync/draftStorage';
 import { INITIAL_UPLOAD_PROGRESS, type QueueItem } from '../../services/sync/queueItem';
 import type { AsyncAppThunk } from '../AppThunk';
@@ -15,9 +16,6 @@ import { selectUser, selectWriteAccess } from '../session/sessionSelectors';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectDraft } from './draftSelectors';
 import { closeDraft, markDraftSaved } from './draftsSlice';
-
-/** Long enough to walk round a large scaffold after the form has measured the position. */
-const MAX_POSITION_AGE_MS = 30 * MINUTE_MS;
 
 function createQueueItem(
   state: RootState,
@@ -70,8 +68,8 @@ export function saveInspection(
     if (!selectWriteAccess(getState()).isAllowed) {
       throw new AppError('SUBSCRIPTION_REQUIRED', 'the company has no write access');
     }
-    const isPositionFresh =
-      position && Math.abs(deviceClock.getTime() - position.measuredAt) <= MAX_POSITION_AGE_MS;
+    const freshPosition =
+      position && isPositionFresh(position, deviceClock.getTime()) ? position : null;
 
     const item = await dispatch(
       lockUserStorage(async (storage) => {
@@ -83,7 +81,7 @@ export function saveInspection(
           inspectionId: stored?.inspectionId ?? createUuid(),
           photos: stored?.photos ?? [],
         };
-        const savedItem = createQueueItem(getState(), draft, isPositionFresh ? position : null);
+        const savedItem = createQueueItem(getState(), draft, freshPosition);
         // This one write also ends the stored draft, which is ignored once its id is in the queue.
         await dispatch(persistQueueItem(storage, savedItem));
         dispatch(markDraftSaved(savedItem));
