@@ -71,6 +71,7 @@ describe('Android project', () => {
     ];
     // AppCompat defines the abc_ resources.
     const usedResources = getCaptures(manifest + xml, /@(\w+\/(?!abc_)\w+)/g);
+    expect(usedResources).not.toEqual([]);
     expect(definedResources).toEqual(
       expect.arrayContaining([...usedResources, 'drawable/ic_notification']),
     );

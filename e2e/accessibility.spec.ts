@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import axe from 'axe-core';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, getHistoryList, getStatusPanel } from './support/flows';
+import { getControl, getField, getHistoryList, getStatusPanel } from './support/locators';
 import { SCREEN_SCENARIOS } from './support/screenScenarios';
 import { signIn } from './support/signIn';
 

@@ -2,7 +2,8 @@ import { HOUR_MS } from '@putlog/domain';
 import { addMember } from '@putlog/server/test/accounts';
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getStatusPanel, waitForServiceWorker } from './support/flows';
+import { waitForServiceWorker } from './support/flows';
+import { getControl, getStatusPanel } from './support/locators';
 import { signIn } from './support/signIn';
 
 function triggerSync(page) {

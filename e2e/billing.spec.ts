@@ -1,18 +1,18 @@
 import { DAY_MS } from '@putlog/domain';
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 async function fillInspection(page, comments) {
   await getControl(page, 'New inspection').click();
   await page.getByRole('radio', { name: 'Incomplete' }).click();
-  await page.getByRole('textbox', { name: 'Comments' }).fill(comments);
+  await getField(page, 'Comments').fill(comments);
 }
 
 async function completeCheckout(page, buttonName, outcomeName) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  await page.getByRole('button', { name: outcomeName }).click();
+  await getControl(page, outcomeName).click();
 }
 
 test(
@@ -26,12 +26,10 @@ test(
     await signIn(page, manager, `/scaffolds/${scaffold.id}`);
     await expect(page.getByRole('link', { name: 'All ties checked' })).toBeVisible();
     await fillInspection(page, 'Top lift not boarded');
-    await page.getByRole('button', { name: 'Save inspection' }).click();
+    await getControl(page, 'Save inspection').click();
 
     await expect(page.getByRole('alert').filter({ hasText: 'Subscription needed' })).toBeVisible();
-    await expect(page.getByRole('textbox', { name: 'Comments' })).toHaveValue(
-      'Top lift not boarded',
-    );
+    await expect(getField(page, 'Comments')).toHaveValue('Top lift not boarded');
     expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('expired');
   },
 );
@@ -46,7 +44,7 @@ test('subscribing lifts read-only mode and the paused queue then uploads', async
   await signIn(page, manager, `/scaffolds/${scaffold.id}`);
   await fillInspection(page, 'Top lift not boarded');
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Save inspection' }).click();
+  await getControl(page, 'Save inspection').click();
   await expect(page.getByText('Pending sync').filter({ visible: true })).toBeVisible();
 
   server.clock.advanceBy(15 * DAY_MS);

@@ -11,15 +11,8 @@ import {
 import { signUpCompany } from '@putlog/server/test/accounts';
 import { createProject, createScaffold, createTagCodes } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import {
-  getControl,
-  getField,
-  getStatusPanel,
-  linkToNewScaffold,
-  saveCleanInspection,
-  signUp,
-  submitForm,
-} from './support/flows';
+import { linkToNewScaffold, saveSafeInspection, signUp, submitForm } from './support/flows';
+import { getControl, getField, getStatusPanel } from './support/locators';
 import { signIn } from './support/signIn';
 
 test.describe('from sign-up to inspection', { tag: '@responsive' }, () => {
@@ -101,7 +94,7 @@ test.describe('from sign-up to inspection', { tag: '@responsive' }, () => {
     server.clock.advanceTo(inspectionTime);
 
     await Promise.all([page.waitForResponse('**/api/tags/*'), getControl(page, 'Scan').click()]);
-    await saveCleanInspection(page);
+    await saveSafeInspection(page);
 
     const dueDate = formatZonedTime(inspectionTime + 7 * DAY_MS, timeZone, 'EEE d MMM');
     await expect(page.getByText('Sent to the office')).toBeVisible();

@@ -6,8 +6,9 @@ import path from 'node:path';
 import { createTemporaryDatabase } from '@putlog/server/test/temporaryDatabase';
 import { DEMO_MANAGER, DEMO_PASSWORD } from '../dev/demo/logins';
 import { expect, test as appTest } from './support/fixtures';
-import { getControl, getStatusPanel, submitForm } from './support/flows';
+import { submitForm } from './support/flows';
 import { getAvailablePort } from './support/getAvailablePort';
+import { getControl, getStatusPanel } from './support/locators';
 import { REPOSITORY_DIRECTORY } from './support/paths';
 
 const test = appTest.extend({

@@ -5,7 +5,7 @@ import { duplicateInspection, recordInspectionWithPhotos } from '@putlog/server/
 import { createScaffold, recordInspection } from '@putlog/server/test/scaffolds';
 import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
-import { getControl } from './support/flows';
+import { getControl } from './support/locators';
 import { signIn } from './support/signIn';
 
 test('downloads the 12 photos of a project as a zip of 12 files', async ({

@@ -1,7 +1,8 @@
 import { getTagPayload } from '@putlog/domain';
 import { createProject, createScaffold, createTagCodes } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm, submitTagCode } from './support/flows';
+import { submitForm, submitTagCode } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 test(

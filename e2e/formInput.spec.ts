@@ -1,6 +1,7 @@
 import { createImage, createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm } from './support/flows';
+import { addPhotos, submitForm } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn, submitSignInForm } from './support/signIn';
 
 /** Submits each `[value, expectedMessage?]`, and expects the messages inline and the values kept. */
@@ -86,6 +87,7 @@ test('the project form shows errors inline, and special characters stay text', a
   await expect(page.getByRole('heading', { name })).toBeVisible();
 
   await page.goto('/projects');
+  await expect(getControl(page, /Riverside Block A/)).toBeVisible();
   for (const query of ['%', '_', '<b>', 'GERUST', '🏗']) {
     await page.getByLabel('Search name, client or address').fill(query);
     await expect(getControl(page, /Riverside Block A/)).toBeHidden();
@@ -119,20 +121,14 @@ test(
   { tag: '@desktop' },
   async ({ page, manager }) => {
     const scaffold = await createScaffold(manager);
-    async function addPhoto(buffer) {
-      const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        getControl(page, 'Add photos').click(),
-      ]);
-      await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-    }
+
     await signIn(page, manager, `/scaffolds/${scaffold.id}/inspect`);
 
     await submitForm(page, { Comments: 'Two ties loose' }, 'Save inspection');
     await expect(page.getByText('Choose Safe, Unsafe or Incomplete')).toBeVisible();
-    await addPhoto(Buffer.from('plain text'));
+    await addPhotos(page, [Buffer.from('plain text')]);
     await expect(page.getByText('That file could not be read as a photo')).toBeVisible();
-    await addPhoto(await createImage({ width: 2400, height: 3200 }).jpeg().toBuffer());
+    await addPhotos(page, [await createImage({ width: 2400, height: 3200 }).jpeg().toBuffer()]);
 
     const storedPhoto = page.locator('img[src^="blob:"]');
     await expect(storedPhoto).toHaveJSProperty('naturalHeight', 1600);

@@ -1,6 +1,6 @@
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl } from './support/flows';
+import { getControl } from './support/locators';
 import { signIn, submitSignInForm } from './support/signIn';
 
 test(

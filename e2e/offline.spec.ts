@@ -7,12 +7,13 @@ import {
 } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
 import {
-  getControl,
-  getField,
-  getStatusPanel,
-  saveCleanInspection,
-  submitForm,
+  addPhotos,
+  confirmDialog,
+  saveSafeInspection,
+  submitTagCode,
+  waitForServiceWorker,
 } from './support/flows';
+import { getControl, getField, getHistoryList, getStatusPanel } from './support/locators';
 import { signIn } from './support/signIn';
 
 async function fillUnsafeInspection(page) {
@@ -21,13 +22,7 @@ async function fillUnsafeInspection(page) {
   await page.getByRole('radio', { name: 'Unsafe' }).click();
   await page.getByRole('checkbox', { name: 'Guardrails' }).click();
   await getField(page, 'Comments').fill('Two ties missing');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getControl(page, 'Add photos').click(),
-  ]);
-  await fileChooser.setFiles(
-    ['1.jpg', '2.jpg'].map((name) => ({ name, mimeType: 'image/jpeg', buffer })),
-  );
+  await addPhotos(page, [buffer, buffer]);
   await expect(getControl(page, /^View photo/)).toHaveCount(2);
 }
 
@@ -41,15 +36,15 @@ test.describe('with the service worker', () => {
   }) => {
     const scaffold = await createScaffold(manager);
     await signIn(page, manager);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await waitForServiceWorker(page);
     await getControl(page, 'Scan').click();
     await context.setOffline(true);
     const [uncachedCode] = await createTagCodes(manager, 1);
-    await submitForm(page, { 'Tag code': uncachedCode }, 'Look up tag');
+    await submitTagCode(page, uncachedCode);
     await expect(page.getByText('Connect to look up this tag')).toBeVisible();
 
     await page.reload();
-    await submitForm(page, { 'Tag code': scaffold.currentTagCode }, 'Look up tag');
+    await submitTagCode(page, scaffold.currentTagCode);
     await expect(getStatusPanel(page)).toContainText('As of');
     await fillUnsafeInspection(page);
     await getControl(page, 'Save inspection').click();
@@ -63,7 +58,7 @@ test.describe('with the service worker', () => {
     await expect(page).toHaveURL(new RegExp(`${scaffold.id}$`));
     await page.reload();
     expect(dialogTypes).toEqual(['beforeunload']);
-    const history = page.getByRole('list', { name: 'History' });
+    const history = getHistoryList(page);
     await expect(getStatusPanel(page)).toContainText(/Unsafe.*Pending sync/);
     await expect(history).toContainText(/Inspected: Unsafe.*Pending sync/);
     await expect(page.getByText('The office has not been told yet')).toBeVisible();
@@ -134,7 +129,7 @@ test('two tabs share one queue, send an inspection once and sign out together', 
   });
 
   await context.setOffline(true);
-  await saveCleanInspection(page);
+  await saveSafeInspection(page);
   await expect(otherPage.getByRole('heading', { name: '1 inspection waiting' })).toBeVisible();
   await context.setOffline(false);
 
@@ -143,7 +138,7 @@ test('two tabs share one queue, send an inspection once and sign out together', 
   await expect(getStatusPanel(page)).toContainText('Safe');
   await getControl(otherPage, 'Back').click();
   await getControl(otherPage, 'Sign out').click();
-  await otherPage.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await confirmDialog(otherPage, 'Sign out');
   await expect(getControl(page, 'Sign in')).toBeVisible();
   expect(uploadStatuses).toEqual([201]);
 });

@@ -1,7 +1,8 @@
 import { TEST_PASSWORD } from '@putlog/server/test/accounts';
 import { expect, test } from './support/fixtures';
-import { confirmDialog, getControl, getField, submitForm } from './support/flows';
+import { confirmDialog, submitForm } from './support/flows';
 import { getPasswordResetUrl } from './support/getPasswordResetUrl';
+import { getControl, getField } from './support/locators';
 import { signIn, submitSignInForm } from './support/signIn';
 
 const NEW_PASSWORD = 'test-password-2';

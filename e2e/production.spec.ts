@@ -7,13 +7,12 @@ import { createServerEnvironment, startServerProcess } from '@putlog/server/test
 import { DEMO_CREDENTIALS } from '../dev/demo/logins';
 import { expect, test as appTest } from './support/fixtures';
 import {
-  getControl,
-  getStatusPanel,
   linkToNewScaffold,
-  saveCleanInspection,
+  saveSafeInspection,
   signUp,
   waitForServiceWorker,
 } from './support/flows';
+import { getControl, getStatusPanel } from './support/locators';
 import { REPOSITORY_DIRECTORY, WEB_DIRECTORY } from './support/paths';
 import { signIn } from './support/signIn';
 
@@ -55,7 +54,7 @@ test('signs up, scans and inspects with no console error and no request to anoth
   await expect(getControl(page, /Riverside Block A/)).toBeVisible();
   await getControl(page, 'Scan').click();
   await linkToNewScaffold(page, 'S-01');
-  await saveCleanInspection(page);
+  await saveSafeInspection(page);
 
   await expect(page.getByText('Sent to the office')).toBeVisible();
   await expect(getStatusPanel(page).getByRole('heading')).toHaveText('Safe');

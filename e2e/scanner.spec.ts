@@ -2,7 +2,8 @@ import { getTagPayload } from '@putlog/domain';
 import { signUpCompany } from '@putlog/server/test/accounts';
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitTagCode } from './support/flows';
+import { submitTagCode } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 const getScaffoldHeading = (page, name = 'S-01') => page.getByRole('heading', { name });

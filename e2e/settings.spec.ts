@@ -1,6 +1,7 @@
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm } from './support/flows';
+import { submitForm } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 test('saves the profile, the company settings and the appearance', async ({

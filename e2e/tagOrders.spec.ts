@@ -1,7 +1,7 @@
 import { shipTagOrder } from '@putlog/server/modules/tagOrders/shipTagOrder';
 import { addMember } from '@putlog/server/test/accounts';
 import { expect, test } from './support/fixtures';
-import { getControl, getField } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 test('an inspector orders tags and sees the order go from Requested to Shipped', async ({

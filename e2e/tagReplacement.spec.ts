@@ -7,15 +7,8 @@ import {
   replaceTag,
 } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
-import {
-  confirmDialog,
-  getControl,
-  getField,
-  getHistoryList,
-  getStatusPanel,
-  linkToNewScaffold,
-  submitTagCode,
-} from './support/flows';
+import { confirmDialog, linkToNewScaffold, submitTagCode } from './support/flows';
+import { getControl, getField, getHistoryList, getStatusPanel } from './support/locators';
 import { signIn } from './support/signIn';
 
 function getHistoryEntries(page, text) {

@@ -3,7 +3,7 @@ import { readPdfPages } from '@putlog/server/test/documents';
 import { createScaffold, createTagCodes, replaceTag } from '@putlog/server/test/scaffolds';
 import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
-import { getControl, getField } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn } from './support/signIn';
 
 const TAG_CODE_PATTERN = /\w{5}-\w{5}/g;

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@putlog/domain';
 import { addMember, createEmailAddress, TEST_PASSWORD } from '@putlog/server/test/accounts';
 import { expect, test } from './support/fixtures';
-import { getControl, getField, submitForm } from './support/flows';
+import { submitForm } from './support/flows';
+import { getControl, getField } from './support/locators';
 import { signIn, submitSignInForm } from './support/signIn';
 
 test(

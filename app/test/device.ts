@@ -17,8 +17,8 @@ import { receiveInstanceMessage } from '../src/store/receiveInstanceMessage';
 async function startInstance(device, instanceCoordinator) {
   let isKilled = false;
   let reportKill;
-  const killed = new Promise((resolve) => (reportKill = resolve));
-  const kill = () => {
+  const killPromise = new Promise((resolve) => (reportKill = resolve));
+  const killApp = () => {
     isKilled = true;
     reportKill();
   };
@@ -49,7 +49,7 @@ async function startInstance(device, instanceCoordinator) {
   });
   instanceCoordinator.subscribe((message) => store.dispatch(receiveInstanceMessage(message)));
 
-  const dispatch = async (action) => Promise.race([store.dispatch(action), killed]);
+  const dispatch = async (action) => Promise.race([store.dispatch(action), killPromise]);
   const select = (selector, ...args) => selector(store.getState(), ...args);
   const fillDraft = async ({ id }, { photoCount = 0, ...values } = {}) => {
     await dispatch(openDraft(id));
@@ -63,7 +63,7 @@ async function startInstance(device, instanceCoordinator) {
   await dispatch(restoreSession());
   return {
     instanceCoordinator,
-    kill,
+    killApp,
     isKilled: () => isKilled,
     dispatch,
     select,
@@ -108,7 +108,7 @@ export async function createDevice(server, member?) {
       return device.dispatch(syncNow());
     },
     restartApp: async () => {
-      device.kill?.();
+      device.killApp?.();
       device.beforeOperation = null;
       Object.assign(device, await startInstance(device, createFakeInstanceCoordinator()));
     },

@@ -75,6 +75,15 @@ export async function pressControl(name) {
   await act(async () => fireEvent.press(control));
 }
 
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export function setConnected({ connectivity }, isConnected, options?) {
+  return act(async () => connectivity.setConnected(isConnected, options));
+}
+
 export async function scanTag({ qrScanner }, tagCode) {
   await waitFor(() => expect(qrScanner.isActive()).toBe(true));
   await act(async () => qrScanner.emitFrame([getTagPayload(tagCode)]));

@@ -16,6 +16,10 @@ export async function getInspections(member, scaffold) {
   return (await member.get(`/scaffolds/${scaffold.id}/history?filter=inspections`)).body.items;
 }
 
+export async function getServerStatus(member, scaffold) {
+  return (await member.get(`/scaffolds/${scaffold.id}`)).body.status;
+}
+
 export function advanceTime({ clock }, durationMs) {
   clock.setTime(clock.now().getTime() + durationMs);
 }

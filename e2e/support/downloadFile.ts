@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { getControl } from './flows';
+import { getControl } from './locators';
 
 /** Clicks the button `buttonName` and returns the file that the browser saves. */
 export async function downloadFile(page: Page, buttonName: string) {

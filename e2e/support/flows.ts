@@ -1,26 +1,7 @@
-import { expect, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createEmailAddress, TEST_PASSWORD } from '@putlog/server/test/accounts';
 import { createApiClient } from '@putlog/server/test/apiClient';
-
-type Screen = Page | FrameLocator;
-
-/** Matches a button or a link, because an action can be either at different widths. */
-export function getControl(screen: Screen, name: string | RegExp) {
-  const options = { name, exact: true };
-  return screen.getByRole('button', options).or(screen.getByRole('link', options));
-}
-
-export function getField(screen: Screen, name: string) {
-  return screen.getByRole('textbox', { name, exact: true });
-}
-
-export function getStatusPanel(screen: Screen) {
-  return screen.getByRole('region', { name: 'Status' });
-}
-
-export function getHistoryList(screen: Screen) {
-  return screen.getByRole('list', { name: 'History' });
-}
+import { getControl, getField, type Screen } from './locators';
 
 export async function submitForm(
   screen: Screen,
@@ -78,7 +59,7 @@ export async function linkToNewScaffold(screen: Screen, reference: string) {
 }
 
 /** Records Safe with every item ticked from Scaffold detail, in the 4 taps that it may take. */
-export async function saveCleanInspection(screen: Screen) {
+export async function saveSafeInspection(screen: Screen) {
   await getControl(screen, 'New inspection').click();
   await screen.getByRole('radio', { name: 'Safe', exact: true }).click();
   await getControl(screen, 'Tick all').click();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { DAY_MS, getTagPayload } from '@putlog/domain';
-import { getControl, getField, saveCleanInspection } from './flows';
+import { saveSafeInspection } from './flows';
+import { getControl, getField } from './locators';
 import { seedScenarioCompany } from './seedScenarioCompany';
 import { signIn } from './signIn';
 
@@ -125,7 +126,7 @@ export const SCREEN_SCENARIOS = {
     await page.goto(`/scaffolds/${scaffolds.expiring.id}`);
     await expect(page.getByText('Inspected: Safe')).toBeVisible();
     await page.route('**/api/**', (apiRoute) => apiRoute.abort());
-    await saveCleanInspection(page);
+    await saveSafeInspection(page);
     yield 'saved offline';
     yield* runSteps(page, {
       'offline dashboard': ['/'],

@@ -7,9 +7,9 @@ import { createTaskCoalescer } from '../services/sync/taskCoalescer';
 import type { AppDispatch, ThunkDependencies } from './AppThunk';
 import { tickClock } from './clock/clockThunks';
 import { setOnline } from './connection/connectionSlice';
+import { ignoreFailure } from './ignoreFailure';
 import { rootReducer, type RootState } from './rootReducer';
 import { endSession } from './session/endSession';
-import { ignoreFailure } from './storageAccess';
 
 type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

@@ -1,9 +1,10 @@
 import type { AsyncAppThunk } from './AppThunk';
 import { reloadDrafts } from './drafts/draftThunks';
+import { ignoreFailure } from './ignoreFailure';
 import { restorePreferences } from './preferences/preferenceThunks';
 import { loadQueue } from './queue/queuePersistence';
 import { restoreSession } from './session/startSession';
-import { ignoreFailure, lockUserStorage, type StorageTopic } from './storageAccess';
+import { lockUserStorage, type StorageTopic } from './storageAccess';
 
 const RELOAD_BY_TOPIC: Partial<Record<string, () => AsyncAppThunk>> = {
   session: restoreSession,

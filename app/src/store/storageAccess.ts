@@ -35,29 +35,3 @@ export function lockUserStorage<Result>(
 export function notifyInstances(topic: StorageTopic): AppThunk {
   return (_dispatch, _getState, { instanceCoordinator }) => instanceCoordinator.broadcast(topic);
 }
-
-/** The rejection handler of best-effort work, such as a cache write, whose failure loses no data. */
-export function ignoreFailure(): undefined {
-  return undefined;
-}
-
-/**
- * Runs the signed-in user's background task `taskName`, one run at a time across app instances.
- * Calls made during a run share one further run.
- */
-export function runUserTask(
-  taskName: string,
-  createTask: (storage: UserStorage) => AsyncAppThunk,
-): AsyncAppThunk {
-  return async (dispatch, getState, { instanceCoordinator, keyValueStore, runCoalesced }) => {
-    const userId = selectUserId(getState());
-    if (!userId) return;
-    const lockName = `${taskName}/${userId}`;
-    await runCoalesced(lockName, () =>
-      instanceCoordinator.runExclusive(lockName, async () => {
-        if (userId !== selectUserId(getState())) return;
-        await dispatch(createTask({ store: keyValueStore, userId }));
-      }),
-    );
-  };
-}

@@ -14,7 +14,7 @@ import { FIXED_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { EXPIRING_BADGE, PENDING_SYNC_BADGE, STATUS_APPEARANCE } from '../status/statusAppearance';
-import { selectStaleDataLabel } from '../status/SyncBanner';
+import { selectStaleDataLabel } from '../status/syncText';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';

@@ -1,30 +1,15 @@
-import { formatCount, formatRelativeDateTime, joinPhrases } from '@putlog/domain';
+import { joinPhrases } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import {
-  type RootState,
-  selectIsDataStale,
-  selectIsOnline,
-  selectLastSyncedAt,
-  selectQueueCounts,
-  selectTimeContext,
-  useAppSelector,
-} from '../../store';
+import { selectIsOnline, selectQueueCounts, useAppSelector } from '../../store';
 import { Banner } from '../ui/Banner';
 import type { ButtonProps } from '../ui/Button';
+import { formatQueuedCount, formatRejectedCount, selectStaleDataLabel } from './syncText';
 
 const VIEW_ACTION: ButtonProps = {
   label: 'View',
   accessibilityLabel: 'View sync',
   to: { screen: 'Sync' },
 };
-
-/** Returns "As of today, 08:15" while the cached data may be out of date, and otherwise null. */
-export function selectStaleDataLabel(state: RootState): string | null {
-  const lastSyncedAt = selectLastSyncedAt(state);
-  return lastSyncedAt !== null && selectIsDataStale(state)
-    ? `As of ${formatRelativeDateTime(lastSyncedAt, selectTimeContext(state))}`
-    : null;
-}
 
 /** Appears while the device is offline or out of date, or holds unsent inspections. */
 export function SyncBanner(): ReactNode {
@@ -35,7 +20,7 @@ export function SyncBanner(): ReactNode {
     return (
       <Banner
         tone="danger"
-        title={`${formatCount(rejected, 'inspection')} could not be sent in full`}
+        title={formatRejectedCount(rejected)}
         message="Choose View to see why and what to do."
         action={VIEW_ACTION}
       />
@@ -43,7 +28,7 @@ export function SyncBanner(): ReactNode {
   }
   const title = joinPhrases([
     !isOnline && 'Offline',
-    total > 0 ? `${total} waiting to sync` : staleDataLabel,
+    total > 0 ? formatQueuedCount(total) : staleDataLabel,
   ]);
   return (
     title !== '' && (

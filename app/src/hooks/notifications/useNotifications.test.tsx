@@ -7,6 +7,7 @@ import {
   pressControl,
   renderApp,
   server,
+  setConnected,
 } from '../../../test/renderApp';
 
 let manager, inspector, scaffold, phone;
@@ -19,7 +20,7 @@ beforeEach(async () => {
 });
 
 it('asks for the permission from Alerts, then delivers a notification that opens the scaffold', async () => {
-  const { pushGateway, connectivity } = phone;
+  const { pushGateway } = phone;
   await renderApp(phone);
   await pressControl('Alerts');
   await screen.findByText('No alerts yet');
@@ -28,7 +29,7 @@ it('asks for the permission from Alerts, then delivers a notification that opens
   await waitFor(() => expect(screen.queryByText('Get alerts on this device')).toBeNull());
 
   await recordInspection(server, manager, scaffold, { result: 'unsafe' });
-  await act(async () => connectivity.setConnected(true));
+  await setConnected(phone, true);
   await waitFor(() =>
     expect(pushGateway.shownNotifications).toMatchObject([{ title: 'S-01 was marked Unsafe' }]),
   );
@@ -38,7 +39,7 @@ it('asks for the permission from Alerts, then delivers a notification that opens
 });
 
 it('keeps the scheduled reminders when the app closes, and clears them at sign-out', async () => {
-  const { pushGateway, connectivity } = phone;
+  const { pushGateway } = phone;
   pushGateway.permission = 'granted';
   await recordInspection(server, manager, scaffold);
   await renderApp(phone);
@@ -49,6 +50,6 @@ it('keeps the scheduled reminders when the app closes, and clears them at sign-o
 
   await renderApp(phone);
   await manager.patch(`/members/${inspector.user.id}`, { active: false });
-  await act(async () => connectivity.setConnected(true));
+  await setConnected(phone, true);
   await waitFor(() => expect(pushGateway.scheduledNotifications).toEqual([]));
 });

@@ -2,14 +2,13 @@ import { formatDateTime, joinPhrases } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { InspectionBadges } from '../../components/inspection/InspectionBadges';
+import { InspectionLink } from '../../components/inspection/InspectionLink';
 import { InspectionPhotos } from '../../components/photo/InspectionPhotos';
 import { Column, Row } from '../../components/ui/Flex';
-import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
 import { type ScaffoldHistoryEntry, selectTimeContext, useAppSelector } from '../../store';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { describeHistoryEntry } from './describeHistoryEntry';
 
@@ -41,23 +40,14 @@ export const HistoryRow = memo(function HistoryRow({ entry, isLast }: HistoryRow
       <Column flex={1} gap="sm" style={!isLast && styles.content}>
         {entry.type === 'inspection' ? (
           <>
-            <Touchable
-              to={{
-                screen: 'InspectionDetail',
-                params: { scaffoldId: entry.scaffoldId, inspectionId: entry.id },
-              }}
-              style={styles.link}
-            >
-              <Column flex={1}>
-                {summary}
-                {entry.comments !== '' && (
-                  <Text variant="detail" numberOfLines={2}>
-                    {entry.comments}
-                  </Text>
-                )}
-              </Column>
-              <Icon name="chevron-forward" size={18} />
-            </Touchable>
+            <InspectionLink inspection={entry}>
+              {summary}
+              {entry.comments !== '' && (
+                <Text variant="detail" numberOfLines={2}>
+                  {entry.comments}
+                </Text>
+              )}
+            </InspectionLink>
             <InspectionBadges inspection={entry} queueItem={entry.queueItem} />
             <InspectionPhotos inspection={entry} queueItem={entry.queueItem} thumbnailSize={56} />
           </>
@@ -72,13 +62,4 @@ export const HistoryRow = memo(function HistoryRow({ entry, isLast }: HistoryRow
 const useStyles = createStylesHook((colors) => ({
   connector: { flex: 1, width: 2, marginBottom: SPACING.xs, backgroundColor: colors.divider },
   content: { paddingBottom: SPACING.lg },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    minHeight: TOUCH_TARGET.regular,
-    margin: -SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.sm,
-  },
 }));

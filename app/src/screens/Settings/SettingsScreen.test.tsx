@@ -1,11 +1,6 @@
 import { signUpCompany, TEST_PASSWORD } from '@putlog/server/test/accounts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createPhone, pressControl, renderApp, server } from '../../../test/renderApp';
-
-async function fillField(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
+import { screen } from '@testing-library/react-native';
+import { createPhone, fillField, pressControl, renderApp, server } from '../../../test/renderApp';
 
 it('stores the new refresh token after a password change, and keeps saving', async () => {
   const manager = await signUpCompany(server);

@@ -1,18 +1,20 @@
 import {
   formatCount,
   formatNumber,
-  formatRelativeDateTime,
   joinPhrases,
   NOTIFICATION_KINDS,
   type NotificationPreferences,
 } from '@putlog/domain';
 import {
+  formatQueuedCount,
+  formatRejectedCount,
+  selectLastSyncTimeText,
+} from '../../components/status/syncText';
+import {
   type RootState,
   selectCompany,
   selectIsOnline,
-  selectLastSyncedAt,
   selectQueueCounts,
-  selectTimeContext,
   selectUnassignedTagCount,
   selectWriteAccess,
 } from '../../store';
@@ -31,15 +33,10 @@ export function selectBillingSummary(state: RootState): string {
 
 export function selectSyncSummary(state: RootState): string {
   const { total, rejected, unreadable } = selectQueueCounts(state);
-  if (rejected + unreadable > 0)
-    return `${formatCount(rejected + unreadable, 'inspection')} could not be sent in full`;
+  if (rejected + unreadable > 0) return formatRejectedCount(rejected + unreadable);
   if (total > 0)
-    return joinPhrases([!selectIsOnline(state) && 'Offline', `${total} waiting to sync`]);
-  const lastSyncedAt = selectLastSyncedAt(state);
-  return joinPhrases([
-    'Everything sent',
-    lastSyncedAt !== null && formatRelativeDateTime(lastSyncedAt, selectTimeContext(state)),
-  ]);
+    return joinPhrases([!selectIsOnline(state) && 'Offline', formatQueuedCount(total)]);
+  return joinPhrases(['Everything sent', selectLastSyncTimeText(state)]);
 }
 
 export function describeNotificationPreferences({

@@ -1,6 +1,6 @@
 import { formatRelativeDateTime, joinPhrases } from '@putlog/domain';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { InspectionLink } from '../../components/inspection/InspectionLink';
 import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
 import { PhotoGrid } from '../../components/photo/PhotoGrid';
 import { useLocalPhotos } from '../../components/photo/useLocalPhotos';
@@ -8,11 +8,8 @@ import { StatusBadge } from '../../components/status/StatusBadges';
 import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
-import { Column } from '../../components/ui/Flex';
-import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
 import {
   getRejectionCode,
   isUnsentUnsafeResult,
@@ -21,7 +18,6 @@ import {
   selectTimeContext,
   useAppSelector,
 } from '../../store';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { describeQueueItem } from './describeQueueItem';
 import { RejectedItemActions } from './RejectedItemActions';
 
@@ -35,29 +31,24 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
     (_photo, index) => item.photos[index]?.state !== 'acknowledged',
   );
   const uploads = [item, ...item.photos];
+  // Green is a scaffold's status, and a queued Safe may be refused or superseded.
+  const resultBadge =
+    result === 'safe' ? (
+      <Badge label="Recorded: Safe" tone="neutral" icon="clipboard" />
+    ) : (
+      <StatusBadge status={result} />
+    );
 
   return (
     <Card>
-      <Touchable
-        to={{ screen: 'InspectionDetail', params: { scaffoldId, inspectionId } }}
-        style={styles.link}
-      >
-        <Column flex={1}>
-          <Text variant="heading" numberOfLines={2}>
-            {item.scaffoldRef}
-          </Text>
-          <Text variant="detail" tone="neutral">
-            {joinPhrases([item.projectName, time])}
-          </Text>
-        </Column>
-        {/* Green is a scaffold's status, and a queued Safe may be refused or superseded. */}
-        {result === 'safe' ? (
-          <Badge label="Recorded: Safe" tone="neutral" icon="clipboard" />
-        ) : (
-          <StatusBadge status={result} />
-        )}
-        <Icon name="chevron-forward" size={18} />
-      </Touchable>
+      <InspectionLink inspection={item.request} badge={resultBadge}>
+        <Text variant="heading" numberOfLines={2}>
+          {item.scaffoldRef}
+        </Text>
+        <Text variant="detail" tone="neutral">
+          {joinPhrases([item.projectName, time])}
+        </Text>
+      </InspectionLink>
       {unsentPhotos.length > 0 && <PhotoGrid photos={unsentPhotos} thumbnailSize={56} />}
       {item.state === 'acknowledged' && (
         <ProgressBar
@@ -70,16 +61,4 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
       {getRejectionCode(item) && <RejectedItemActions item={item} />}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: TOUCH_TARGET.regular,
-    margin: -SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.sm,
-  },
 });

@@ -1,5 +1,6 @@
-import { formatCount, formatRelativeDateTime, joinPhrases } from '@putlog/domain';
+import { formatCount, joinPhrases } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { selectLastSyncTimeText } from '../../components/status/syncText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Flex';
@@ -11,22 +12,16 @@ import {
   getErrorMessage,
   type RootState,
   selectIsOnline,
-  selectLastSyncedAt,
   selectQueueCounts,
   selectRefreshFailure,
-  selectTimeContext,
   syncNow,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
 
 function selectLastSyncText(state: RootState): string {
-  const lastSyncedAt = selectLastSyncedAt(state);
-  return joinPhrases([
-    !selectIsOnline(state) && 'Offline',
-    lastSyncedAt !== null &&
-      `Last sync ${formatRelativeDateTime(lastSyncedAt, selectTimeContext(state))}`,
-  ]);
+  const timeText = selectLastSyncTimeText(state);
+  return joinPhrases([!selectIsOnline(state) && 'Offline', timeText && `Last sync ${timeText}`]);
 }
 
 export function SyncSummaryCard(): ReactNode {

@@ -8,11 +8,11 @@ import {
   type QueueItem,
 } from '../../store';
 
-const REJECTED_INSPECTION_STEP =
+const REJECTED_INSPECTION_INSTRUCTION =
   'Choose Retry. If that fails, record a new inspection and tell the office. This one stays on this device.';
-const REJECTED_PHOTO_STEP = 'Choose Retry. If that fails, skip the unsent photos.';
+const REJECTED_PHOTO_INSTRUCTION = 'Choose Retry. If that fails, skip the unsent photos.';
 
-/** Returns how far the upload has come, and the reason when the server is holding it up. */
+/** Returns the upload progress of `item`, with the reason for a rejection or a pause. */
 export function describeQueueItem(item: QueueItem, isSending: boolean): BannerProps {
   const { state, photos } = item;
   const sentPhotoCount = photos.filter((photo) => photo.state === 'acknowledged').length;
@@ -27,8 +27,9 @@ export function describeQueueItem(item: QueueItem, isSending: boolean): BannerPr
 
   const rejectionCode = getRejectionCode(item);
   if (rejectionCode) {
-    const nextStep = state === 'acknowledged' ? REJECTED_PHOTO_STEP : REJECTED_INSPECTION_STEP;
-    const message = [getErrorMessage({ code: rejectionCode }), safeResultNote, nextStep]
+    const instruction =
+      state === 'acknowledged' ? REJECTED_PHOTO_INSTRUCTION : REJECTED_INSPECTION_INSTRUCTION;
+    const message = [getErrorMessage({ code: rejectionCode }), safeResultNote, instruction]
       .filter(Boolean)
       .join(' ');
     return { tone: 'danger', title: partialProgress || 'Not sent', message };

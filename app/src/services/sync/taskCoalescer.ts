@@ -15,9 +15,9 @@ export function createTaskCoalescer(): TaskCoalescer {
       waitingRuns.delete(taskName);
       return task();
     };
-    const run = (latestRuns.get(taskName) ?? Promise.resolve()).then(startRun, startRun);
-    latestRuns.set(taskName, run);
-    waitingRuns.set(taskName, run);
-    return run;
+    const nextRun = (latestRuns.get(taskName) ?? Promise.resolve()).then(startRun, startRun);
+    latestRuns.set(taskName, nextRun);
+    waitingRuns.set(taskName, nextRun);
+    return nextRun;
   };
 }

@@ -5,7 +5,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { refreshSnapshot, selectIsDataStale, selectNow, syncNow } from '..';
 import { createDevice } from '../../../test/device';
 import { delayNextResponse } from '../../../test/network';
-import { advanceTime, getInspections } from '../../../test/serverState';
+import { advanceTime, getInspections, getServerStatus } from '../../../test/serverState';
 import { tickClock } from './clockThunks';
 
 const { server, manager, inspector } = setUpTestCompany();
@@ -88,7 +88,7 @@ it('ranks a queued Safe below a later Unsafe once a response reveals the clock e
 
   await device.restoreConnection();
   expect(device.getStoredKeys('queue/')).toEqual([]);
-  expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('unsafe');
+  expect(await getServerStatus(manager, scaffold)).toBe('unsafe');
 });
 
 it('lets an Unsafe set the status after the clock moved back while the app was closed', async () => {
@@ -101,7 +101,7 @@ it('lets an Unsafe set the status after the clock moved back while the app was c
 
   await device.restoreConnection();
 
-  expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('unsafe');
+  expect(await getServerStatus(manager, scaffold)).toBe('unsafe');
 });
 
 it('keeps the time of a late upload from a clock with a constant error', async () => {
@@ -152,7 +152,7 @@ it('lets an Unsafe that was saved with a reset clock set the status on upload', 
 
   await device.restoreConnection();
 
-  expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe('unsafe');
+  expect(await getServerStatus(manager, scaffold)).toBe('unsafe');
   expect((await getInspections(manager, scaffold))[0].isTimeAdjusted).toBe(true);
 });
 

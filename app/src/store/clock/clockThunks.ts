@@ -2,7 +2,7 @@ import { advanceClock, type ClockState } from '@putlog/domain';
 import { clockFormat } from '../../services/sync/deviceRecords';
 import { CLOCK_KEY } from '../../services/sync/storageKeys';
 import type { AppThunk, AsyncAppThunk } from '../AppThunk';
-import { ignoreFailure } from '../storageAccess';
+import { ignoreFailure } from '../ignoreFailure';
 import { setClock } from './clockSlice';
 
 /** Advances `clock`, by default the store's, to the current device time and persists it. */

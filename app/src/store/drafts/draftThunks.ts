@@ -13,7 +13,8 @@ import {
 import type { AppThunk, AsyncAppThunk } from '../AppThunk';
 import { selectNow } from '../clock/clockSlice';
 import { tickClock } from '../clock/clockThunks';
-import { ignoreFailure, lockUserStorage, notifyInstances } from '../storageAccess';
+import { ignoreFailure } from '../ignoreFailure';
+import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectDraft, selectOpenDraft, selectResumableDrafts } from './draftSelectors';
 import { closeDraft, editDraft, markValuesStored, mergeStoredDraft, setDraft } from './draftsSlice';
 

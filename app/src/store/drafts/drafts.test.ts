@@ -62,7 +62,7 @@ it('refuses a new form without a result instead of repeating the previous save',
 
 it('restores ticks, comments and photos after a kill while the camera is open', async () => {
   await device.fillDraft(scaffold, { photoCount: 2 });
-  device.beforeOperation = (name) => name === 'capturePhotos' && device.kill();
+  device.beforeOperation = (name) => name === 'capturePhotos' && device.killApp();
   device.dispatch(updateDraft(scaffold.id, { comments: 'Loose tie' }));
   await device.dispatch(captureDraftPhotos(scaffold.id, 'camera'));
 

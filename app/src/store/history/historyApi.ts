@@ -8,8 +8,9 @@ import {
   writeHistoryPage,
 } from '../../services/sync/historyCache';
 import type { AsyncAppThunk } from '../AppThunk';
+import { ignoreFailure } from '../ignoreFailure';
 import { runQueryThunk } from '../runQueryThunk';
-import { ignoreFailure, lockUserStorage } from '../storageAccess';
+import { lockUserStorage } from '../storageAccess';
 
 const HISTORY_PAGE_SIZE = 20;
 

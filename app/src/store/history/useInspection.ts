@@ -9,7 +9,7 @@ import { useRefetchOnChange } from '../useRefetchOnChange';
 import { useGetCachedInspectionQuery, useGetInspectionQuery } from './historyApi';
 import { selectLocalItems, selectUploadRevision } from './historySelectors';
 
-interface InspectionResult {
+interface InspectionQuery {
   inspection: Inspection | undefined;
   /** Set while the inspection or one of its photos is in the upload queue. */
   queueItem: QueueItem | undefined;
@@ -19,7 +19,7 @@ interface InspectionResult {
 }
 
 /** Returns the server's copy of an inspection, or else the cached or the queued one. */
-export function useInspection(inspectionId: string): InspectionResult {
+export function useInspection(inspectionId: string): InspectionQuery {
   const hasId = ({ request }: QueueItem): boolean => request.id === inspectionId;
   const queueItem = useAppSelector((state) => selectQueueItems(state).find(hasId));
   const localInspection = useAppSelector((state) => {

@@ -9,9 +9,9 @@ import type { AppThunk, AsyncAppThunk } from '../AppThunk';
 import { selectIsClockUnreliable, selectNow } from '../clock/clockSlice';
 import { tickClock } from '../clock/clockThunks';
 import { selectTimeContext } from '../clock/timeSelectors';
+import { ignoreFailure } from '../ignoreFailure';
 import { selectUser, selectUserId } from '../session/sessionSelectors';
 import { updateUser } from '../snapshot/onlineWrites';
-import { ignoreFailure } from '../storageAccess';
 import { pushPermissionApi } from './pushPermissionApi';
 
 // The background thunks ignore failures: each runs again on the next change, and the Alerts screen

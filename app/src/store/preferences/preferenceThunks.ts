@@ -5,8 +5,9 @@ import {
 } from '../../services/sync/deviceRecords';
 import { PREFERENCES_KEY } from '../../services/sync/storageKeys';
 import type { AppThunk, AsyncAppThunk } from '../AppThunk';
+import { ignoreFailure } from '../ignoreFailure';
 import { selectUserId, selectWasJobTitleAsked } from '../session/sessionSelectors';
-import { ignoreFailure, notifyInstances } from '../storageAccess';
+import { notifyInstances } from '../storageAccess';
 import { setPreferences } from './preferencesSlice';
 
 export function restorePreferences(): AsyncAppThunk {

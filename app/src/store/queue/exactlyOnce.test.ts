@@ -11,7 +11,12 @@ import {
   dropResponse,
   truncateResponse,
 } from '../../../test/network';
-import { advanceTime, createScaffolds, getInspections } from '../../../test/serverState';
+import {
+  advanceTime,
+  createScaffolds,
+  getInspections,
+  getServerStatus,
+} from '../../../test/serverState';
 
 const SCHEDULE_COUNT = Number(process.env.QUEUE_SCHEDULE_COUNT ?? 15);
 const SCHEDULE_TIMEOUT_MS = 10_000;
@@ -48,7 +53,7 @@ async function runStep(device, scaffold, { result, photoCount, comments, ...step
   await new Promise(setImmediate);
 
   let operationIndex = 0;
-  device.beforeOperation = () => operationIndex++ === step.killIndex && device.kill();
+  device.beforeOperation = () => operationIndex++ === step.killIndex && device.killApp();
   await device.dispatch(saveInspection(scaffold.id));
   await device.dispatch(syncNow());
   device.beforeOperation = null;
@@ -93,7 +98,7 @@ async function runSchedule(generatedSteps) {
     );
     // The inspection that was made last sets the status, whichever arrived last.
     const expectedStatus = expectedSteps[0]?.result ?? 'incomplete';
-    expect((await manager.get(`/scaffolds/${scaffold.id}`)).body.status).toBe(expectedStatus);
+    expect(await getServerStatus(manager, scaffold)).toBe(expectedStatus);
     for (const device of devices) expect(device.getStatus(scaffold)).toBe(expectedStatus);
     await manager.post(`/scaffolds/${scaffold.id}/dismantle`);
   }
@@ -116,7 +121,7 @@ it('delivers an offline round of 25 scaffolds once, although the app is killed t
   expect(device.select(selectQueueItems)).toHaveLength(25);
 
   device.interceptRequest = (_config, forwardRequest) =>
-    device.countRequests('/photos') === 20 ? forwardRequest().finally(device.kill) : null;
+    device.countRequests('/photos') === 20 ? forwardRequest().finally(device.killApp) : null;
   device.setConnected(true);
   await device.dispatch(syncNow());
   expect(device.isKilled()).toBe(true);

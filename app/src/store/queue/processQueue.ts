@@ -18,12 +18,13 @@ import {
 } from '../../services/sync/uploadPolicy';
 import type { AsyncAppThunk } from '../AppThunk';
 import { tickClock } from '../clock/clockThunks';
+import { runUserTask } from '../runUserTask';
 import { selectUserId } from '../session/sessionSelectors';
 import { persistChange } from '../snapshot/snapshotPersistence';
-import { lockUserStorage, runUserTask } from '../storageAccess';
+import { lockUserStorage } from '../storageAccess';
 import { finalizeQueueItem, loadQueue, persistQueueItem } from './queuePersistence';
 import { selectQueueItems } from './queueSelectors';
-import { finishRun, startUpload } from './queueSlice';
+import { finishQueueRun, startUpload } from './queueSlice';
 
 /** `scaffold` is the acknowledged scaffold of an inspection. */
 interface UploadOutcome {
@@ -81,7 +82,7 @@ function persistOutcome(
 }
 
 /** Reads what other instances have changed, and completes a removal that a kill interrupted. */
-function prepareRun(): AsyncAppThunk {
+function prepareQueueRun(): AsyncAppThunk {
   return (dispatch, getState) =>
     dispatch(
       lockUserStorage(async (storage) => {
@@ -103,7 +104,7 @@ export function processQueue(): AsyncAppThunk {
       needsRetry = true;
     };
 
-    await dispatch(prepareRun()).catch(scheduleRetry);
+    await dispatch(prepareQueueRun()).catch(scheduleRetry);
     while (selectUserId(getState()) === userId) {
       const upload = getNextUpload(selectQueueItems(getState()), attemptedIds);
       if (!upload) break;
@@ -116,6 +117,6 @@ export function processQueue(): AsyncAppThunk {
       scheduleRetry();
       if (!hasRepeatedServerErrors(progress)) break;
     }
-    if (selectUserId(getState()) === userId) dispatch(finishRun({ needsRetry }));
+    if (selectUserId(getState()) === userId) dispatch(finishQueueRun({ needsRetry }));
   });
 }

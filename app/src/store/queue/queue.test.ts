@@ -9,7 +9,6 @@ import {
   retryQueueItem,
   selectHasUnsentUnsafeResult,
   selectIsOnline,
-  selectIsQueuePaused,
   selectQueueCounts,
   selectQueueItems,
   selectScaffoldItem,
@@ -29,13 +28,13 @@ import {
 import { advanceTime, createScaffolds, getInspections } from '../../../test/serverState';
 import { getRetryDelayMs } from '../../services/sync/uploadPolicy';
 import { processQueue } from './processQueue';
-import { selectFailedRunCount } from './queueSelectors';
+import { selectFailedRunCount, selectIsQueuePaused } from './queueSelectors';
 
 const { server, manager, inspector } = setUpTestCompany();
-let device, first, second, third;
+let device, firstScaffold, secondScaffold, thirdScaffold;
 
 beforeEach(async () => {
-  [first, second, third] = await createScaffolds(manager, 3);
+  [firstScaffold, secondScaffold, thirdScaffold] = await createScaffolds(manager, 3);
   device = await createDevice(server, inspector);
   device.setConnected(false);
 });
@@ -63,7 +62,7 @@ function signInMember({ user }) {
 
 describe('transient failures', () => {
   it('stores the inspection and 10 photos once when each first response is lost', async () => {
-    const { request } = await queueInspection(first, { photoCount: 10 });
+    const { request } = await queueInspection(firstScaffold, { photoCount: 10 });
     const sentIds = new Set();
     const dropFirstResponse = (config, forwardRequest) => {
       const id = config.data.get?.('id') ?? request.id;
@@ -76,17 +75,17 @@ describe('transient failures', () => {
 
     await runQueue(dropFirstResponse);
 
-    const inspections = await getInspections(manager, first);
+    const inspections = await getInspections(manager, firstScaffold);
     expect(inspections.map(({ photos }) => photos.map(({ id }) => id))).toEqual([request.photoIds]);
     expect(device.getStoredKeys('queue/')).toEqual([]);
     expect(device.services.photoFileStore.dataUrisByPhotoId.size).toBe(0);
   });
 
   it('stays pending through failures and restarts until a valid acknowledgement', async () => {
-    const { request } = await queueInspection(first);
+    const { request } = await queueInspection(firstScaffold);
     const acknowledgeOtherId = async (_config, forwardRequest) => {
       const response = await forwardRequest();
-      return { ...response, data: response.data.replace(request.id, second.id) };
+      return { ...response, data: response.data.replace(request.id, secondScaffold.id) };
     };
     const failOnServer = () => createErrorResponse(server, 'INTERNAL_ERROR');
 
@@ -95,21 +94,22 @@ describe('transient failures', () => {
         config.url === '/inspections' ? injectFault(config, forwardRequest) : null,
       );
       await device.restartApp();
-      expect(device.select(selectScaffoldItem, first.id).isPendingSync).toBe(true);
+      expect(device.select(selectScaffoldItem, firstScaffold.id).isPendingSync).toBe(true);
     }
 
     await runQueue();
-    expect(device.select(selectScaffoldItem, first.id).isPendingSync).toBe(false);
-    expect(await getInspections(manager, first)).toHaveLength(1);
+    expect(device.select(selectScaffoldItem, firstScaffold.id).isPendingSync).toBe(false);
+    expect(await getInspections(manager, firstScaffold)).toHaveLength(1);
   });
 
   it.each([200, 302, 401, 403, 404, 413])(
     'changes nothing when a proxy answers %i HTML',
     async (status) => {
-      await queueInspection(first);
+      await queueInspection(firstScaffold);
       const readCache = () =>
         device.getStoredKeys('cache/').map((key) => device.services.keyValueStore.values.get(key));
       const expectedCache = readCache();
+      expect(expectedCache).not.toEqual([]);
 
       await runQueue(async () => ({ status, headers: {}, data: '<html>Wi-Fi login</html>' }));
       await device.restartApp();
@@ -123,8 +123,8 @@ describe('transient failures', () => {
   );
 
   it('lets later items proceed only after five 500s, and keeps retrying the first', async () => {
-    const { request } = await queueInspection(first);
-    await queueInspection(second);
+    const { request } = await queueInspection(firstScaffold);
+    await queueInspection(secondScaffold);
     const failFirstItem = ({ data }) =>
       data.includes(request.id) ? createErrorResponse(server, 'INTERNAL_ERROR') : null;
 
@@ -150,26 +150,26 @@ describe('transient failures', () => {
   });
 
   it('sends every inspection but removes none while storage is full', async () => {
-    await queueInspection(first);
-    await queueInspection(second, { result: 'unsafe' });
+    await queueInspection(firstScaffold);
+    await queueInspection(secondScaffold, { result: 'unsafe' });
     device.services.keyValueStore.isFull = true;
 
     await runQueue();
     await device.restartApp();
 
-    expect(await getInspections(manager, second)).toHaveLength(1);
+    expect(await getInspections(manager, secondScaffold)).toHaveLength(1);
     expect(getQueuedRefs()).toEqual(['S-1', 'S-2']);
-    expect(device.getStatus(second)).toBe('unsafe');
+    expect(device.getStatus(secondScaffold)).toBe('unsafe');
   });
 });
 
 describe('refusals', () => {
   it('keeps a rejected item with its reason and photos, and uploads the rest', async () => {
-    const { request } = await queueInspection(first, { photoCount: 1 });
-    await queueInspection(second);
-    await queueInspection(third);
-    await recordInspection(server, inspector, first, { id: request.id, result: 'unsafe' });
-    expect(device.getStatus(first)).toBe('safe');
+    const { request } = await queueInspection(firstScaffold, { photoCount: 1 });
+    await queueInspection(secondScaffold);
+    await queueInspection(thirdScaffold);
+    await recordInspection(server, inspector, firstScaffold, { id: request.id, result: 'unsafe' });
+    expect(device.getStatus(firstScaffold)).toBe('safe');
 
     await runQueue();
     await device.dispatch(dismissQueueItem(request.id));
@@ -179,29 +179,33 @@ describe('refusals', () => {
       'INSPECTION_ID_CONFLICT',
     ]);
     expect(device.services.photoFileStore.dataUrisByPhotoId.size).toBe(1);
-    expect([first, second, third].map(device.getStatus)).toEqual(['incomplete', 'safe', 'safe']);
+    expect([firstScaffold, secondScaffold, thirdScaffold].map(device.getStatus)).toEqual([
+      'incomplete',
+      'safe',
+      'safe',
+    ]);
   });
 
   it('shows a rejected Unsafe result, and sends it only on Retry', async () => {
-    const { request } = await queueInspection(first, { result: 'unsafe' });
+    const { request } = await queueInspection(firstScaffold, { result: 'unsafe' });
     await runQueue(() => createErrorResponse(server, 'NOT_FOUND'));
     await runQueue();
-    expect(device.getStatus(first)).toBe('unsafe');
-    expect(device.select(selectHasUnsentUnsafeResult, first.id)).toBe(true);
+    expect(device.getStatus(firstScaffold)).toBe('unsafe');
+    expect(device.select(selectHasUnsentUnsafeResult, firstScaffold.id)).toBe(true);
 
     await device.dispatch(retryQueueItem(request.id));
 
-    expect(device.select(selectHasUnsentUnsafeResult, first.id)).toBe(false);
-    expect(await getInspections(manager, first)).toHaveLength(1);
+    expect(device.select(selectHasUnsentUnsafeResult, firstScaffold.id)).toBe(false);
+    expect(await getInspections(manager, firstScaffold)).toHaveLength(1);
   });
 
   it('uploads the other photos when one file is missing, reports it and stops retrying', async () => {
-    const { request } = await queueInspection(first, { photoCount: 3 });
+    const { request } = await queueInspection(firstScaffold, { photoCount: 3 });
     await device.services.photoFileStore.deleteFile(request.photoIds[1]);
 
     await runQueue();
 
-    expect((await getInspections(manager, first))[0].photos).toHaveLength(2);
+    expect((await getInspections(manager, firstScaffold))[0].photos).toHaveLength(2);
     expect(device.select(selectQueueItems).map(getRejectionCode)).toEqual(['PHOTO_FILE_MISSING']);
     expect(device.select(selectFailedRunCount)).toBe(0);
     await device.dispatch(dismissQueueItem(request.id));
@@ -209,11 +213,11 @@ describe('refusals', () => {
   });
 
   it('pauses on 402, hides queued Safe results and still sends declared photos', async () => {
-    await queueInspection(first, { photoCount: 1 });
+    await queueInspection(firstScaffold, { photoCount: 1 });
     await runQueue(({ url }) => (url.endsWith('/photos') ? dropRequest() : null));
     device.setConnected(false);
-    await queueInspection(second, { result: 'unsafe' });
-    await queueInspection(third);
+    await queueInspection(secondScaffold, { result: 'unsafe' });
+    await queueInspection(thirdScaffold);
     await setSubscriptionState(server, manager, 'expired');
 
     await runQueue();
@@ -221,26 +225,26 @@ describe('refusals', () => {
     await device.restartApp();
 
     expect(device.select(selectIsQueuePaused)).toBe(true);
-    expect([second, third].map(device.getStatus)).toEqual(['unsafe', 'incomplete']);
-    expect((await getInspections(manager, first))[0].photos).toHaveLength(1);
+    expect([secondScaffold, thirdScaffold].map(device.getStatus)).toEqual(['unsafe', 'incomplete']);
+    expect((await getInspections(manager, firstScaffold))[0].photos).toHaveLength(1);
 
     await setSubscriptionState(server, manager, 'active');
     await runQueue();
     expect(getQueuedRefs()).toEqual([]);
-    expect(device.getStatus(third)).toBe('safe');
+    expect(device.getStatus(thirdScaffold)).toBe('safe');
   });
 });
 
 describe('order and ownership', () => {
   it('sends an Unsafe inspection before the remaining photos of an earlier one', async () => {
-    await queueInspection(first, { photoCount: 10 });
+    await queueInspection(firstScaffold, { photoCount: 10 });
     device.requests.length = 0;
-    const run = runQueue();
+    const queueRun = runQueue();
     const deliverResponse = await delayNextResponse(device, '/photos');
 
-    await device.inspectScaffold(second, { result: 'unsafe' });
+    await device.inspectScaffold(secondScaffold, { result: 'unsafe' });
     deliverResponse();
-    await run;
+    await queueRun;
 
     expect(device.requests.map(({ url }) => url.split('/').at(-1))).toEqual([
       'inspections',
@@ -252,29 +256,31 @@ describe('order and ownership', () => {
 
   it('reads Unsafe after a kill at any step of the upload and an offline restart', async () => {
     let wasKilled = true;
-    for (let killIndex = 0; wasKilled; killIndex++) {
+    let killIndex = 0;
+    for (; wasKilled; killIndex++) {
       advanceTime(server, MINUTE_MS);
-      await recordInspection(server, manager, first);
+      await recordInspection(server, manager, firstScaffold);
       await device.restoreConnection();
-      expect(device.getStatus(first)).toBe('safe');
+      expect(device.getStatus(firstScaffold)).toBe('safe');
       device.setConnected(false);
-      await queueInspection(first, { result: 'unsafe' });
+      await queueInspection(firstScaffold, { result: 'unsafe' });
 
       let operationIndex = 0;
-      device.beforeOperation = () => operationIndex++ === killIndex && device.kill();
+      device.beforeOperation = () => operationIndex++ === killIndex && device.killApp();
       await runQueue();
       wasKilled = device.isKilled();
       device.setConnected(false);
       await device.restartApp();
 
-      expect(device.getStatus(first)).toBe('unsafe');
+      expect(device.getStatus(firstScaffold)).toBe('unsafe');
     }
+    expect(killIndex).toBeGreaterThan(1);
     expect(getQueuedRefs()).toEqual([]);
   });
 
   it('keeps the queue for its author while another user is signed in', async () => {
-    await queueInspection(first);
-    await queueInspection(second, { photoCount: 1 });
+    await queueInspection(firstScaffold);
+    await queueInspection(secondScaffold, { photoCount: 1 });
     await device.dispatch(signOut());
     expect(device.select(selectSession)).toMatchObject({ status: 'signedOut', unsentCount: 2 });
 
@@ -283,13 +289,13 @@ describe('order and ownership', () => {
     await signInMember(manager);
     await device.dispatch(syncNow());
     expect(getQueuedRefs()).toEqual([]);
-    expect(device.getStatus(first)).toBe('incomplete');
-    expect(await getInspections(manager, first)).toEqual([]);
+    expect(device.getStatus(firstScaffold)).toBe('incomplete');
+    expect(await getInspections(manager, firstScaffold)).toEqual([]);
 
     await device.dispatch(signOut());
     await signInMember(inspector);
     await device.dispatch(syncNow());
-    for (const scaffold of [first, second]) {
+    for (const scaffold of [firstScaffold, secondScaffold]) {
       expect(await getInspections(manager, scaffold)).toMatchObject([
         { inspectorId: inspector.user.id },
       ]);
@@ -298,7 +304,7 @@ describe('order and ownership', () => {
 
   it('sends each upload once when two tabs run the queue', async () => {
     const tab = await device.openTab();
-    await queueInspection(first, { result: 'unsafe', photoCount: 2 });
+    await queueInspection(firstScaffold, { result: 'unsafe', photoCount: 2 });
     await expect.poll(() => getQueuedRefs(tab)).toEqual(['S-1']);
     device.requests.length = 0;
 
@@ -306,17 +312,20 @@ describe('order and ownership', () => {
 
     expect([device.countRequests('/inspections'), device.countRequests('/photos')]).toEqual([1, 2]);
     expect(getQueuedRefs(tab)).toEqual([]);
-    expect([tab.getStatus(first), device.getStatus(first)]).toEqual(['unsafe', 'unsafe']);
+    expect([tab.getStatus(firstScaffold), device.getStatus(firstScaffold)]).toEqual([
+      'unsafe',
+      'unsafe',
+    ]);
   });
 
   it('leaves an item of an unknown format version in storage', async () => {
-    await queueInspection(first);
+    await queueInspection(firstScaffold);
     const [key] = device.getStoredKeys('queue/');
     const { values } = device.services.keyValueStore;
     const expectedRecord = values.get(key).replace('"formatVersion":1', '"formatVersion":2');
     values.set(key, expectedRecord);
     await device.restartApp();
-    await queueInspection(second);
+    await queueInspection(secondScaffold);
 
     await runQueue();
 

@@ -6,8 +6,9 @@ import type { QueueItem } from '../../services/sync/queueItem';
 import { deleteQueueItem, readQueue, writeQueueItem } from '../../services/sync/queueStorage';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
+import { ignoreFailure } from '../ignoreFailure';
 import { loadSnapshot } from '../snapshot/snapshotPersistence';
-import { ignoreFailure, notifyInstances } from '../storageAccess';
+import { notifyInstances } from '../storageAccess';
 import { removeQueueItem, setQueue, setQueueItem } from './queueSlice';
 
 // Each thunk here needs the storage lock, and changes the store only after storage has changed.

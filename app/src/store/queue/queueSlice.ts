@@ -52,7 +52,7 @@ export const queueSlice = createSlice({
     startUpload(state, { payload: inspectionId }: PayloadAction<string>) {
       state.activeInspectionId = inspectionId;
     },
-    finishRun(state, { payload }: PayloadAction<{ needsRetry: boolean }>) {
+    finishQueueRun(state, { payload }: PayloadAction<{ needsRetry: boolean }>) {
       state.activeInspectionId = null;
       state.failedRunCount = payload.needsRetry ? state.failedRunCount + 1 : 0;
     },
@@ -62,5 +62,5 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { setQueue, setQueueItem, removeQueueItem, startUpload, finishRun } =
+export const { setQueue, setQueueItem, removeQueueItem, startUpload, finishQueueRun } =
   queueSlice.actions;

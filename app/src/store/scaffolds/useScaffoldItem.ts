@@ -16,7 +16,7 @@ const { useRecheckScaffoldQuery } = baseApi.injectEndpoints({
   }),
 });
 
-interface ScaffoldItemResult {
+interface ScaffoldItemQuery {
   item: ScaffoldItem | undefined;
   /** Set only when there is no item to show. With neither, the scaffold is loading. */
   failure: Failure | undefined;
@@ -27,7 +27,7 @@ interface ScaffoldItemResult {
  * Returns the cached scaffold at once and rechecks it with the server: on mount, and when it leaves
  * the snapshot, as a dismantled scaffold does.
  */
-export function useScaffoldItem(scaffoldId: string): ScaffoldItemResult {
+export function useScaffoldItem(scaffoldId: string): ScaffoldItemQuery {
   const item = useAppSelector((state) => selectScaffoldItem(state, scaffoldId));
   const query = useRecheckScaffoldQuery(scaffoldId);
   useRefetchOnChange(query, !item);

@@ -8,7 +8,7 @@ import {
 import type { ApiRequest } from '../../services/api/httpClient';
 import { sessionRequests } from '../../services/api/sessionRequests';
 import type { AsyncAppThunk } from '../AppThunk';
-import { ignoreFailure } from '../storageAccess';
+import { ignoreFailure } from '../ignoreFailure';
 import { endSession } from './endSession';
 import { adoptSession } from './startSession';
 

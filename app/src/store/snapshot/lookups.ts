@@ -4,11 +4,11 @@ import { scaffoldRequests } from '../../services/api/scaffoldRequests';
 import { tagRequests } from '../../services/api/tagRequests';
 import { isConnectionFailure, toFailure } from '../../services/errors';
 import type { AsyncAppThunk } from '../AppThunk';
-import { ignoreFailure } from '../storageAccess';
+import { ignoreFailure } from '../ignoreFailure';
 import { selectProject } from './projectSelectors';
 import { refreshSnapshot } from './refreshSnapshot';
-import { selectConfirmedScaffold, selectTag } from './snapshotSelectors';
 import { type ChangedRows, recordChange } from './snapshotPersistence';
+import { selectConfirmedScaffold, selectTag } from './snapshotSelectors';
 
 type TagLookupResult = { outcome: 'found'; tag: Tag } | { outcome: 'notRecognised' | 'offline' };
 

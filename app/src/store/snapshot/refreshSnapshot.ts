@@ -11,8 +11,10 @@ import {
 } from '../../services/sync/snapshotManifest';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
+import { ignoreFailure } from '../ignoreFailure';
+import { runUserTask } from '../runUserTask';
 import { selectUserId } from '../session/sessionSelectors';
-import { ignoreFailure, lockStorage, notifyInstances, runUserTask } from '../storageAccess';
+import { lockStorage, notifyInstances } from '../storageAccess';
 import { updateSnapshotState } from './snapshotSlice';
 
 interface FetchedSnapshot {

@@ -200,7 +200,7 @@ describe('refreshSnapshot', () => {
     const expectedItems = device.select(selectScaffoldItems);
     await fixtures.createScaffold(manager);
     device.beforeOperation = (name, key) =>
-      name === 'setItem' && key.endsWith('manifest') && device.kill();
+      name === 'setItem' && key.endsWith('manifest') && device.killApp();
 
     await device.dispatch(refreshSnapshot());
     await device.restartApp();

@@ -8,7 +8,8 @@ import {
 import { indexRows } from '../../services/sync/snapshotRows';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
-import { ignoreFailure, lockUserStorage, notifyInstances } from '../storageAccess';
+import { ignoreFailure } from '../ignoreFailure';
+import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { updateSnapshotState } from './snapshotSlice';
 
 export type ChangedRows = Omit<SnapshotChange, 'id'>;

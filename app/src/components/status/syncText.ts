@@ -1,0 +1,29 @@
+import { formatCount, formatRelativeDateTime } from '@putlog/domain';
+import {
+  type RootState,
+  selectIsDataStale,
+  selectLastSyncedAt,
+  selectTimeContext,
+} from '../../store';
+
+/** Returns, for example, "today, 08:15", or null before the first sync. */
+export function selectLastSyncTimeText(state: RootState): string | null {
+  const lastSyncedAt = selectLastSyncedAt(state);
+  return lastSyncedAt === null
+    ? null
+    : formatRelativeDateTime(lastSyncedAt, selectTimeContext(state));
+}
+
+/** Returns "As of today, 08:15" while the cached data may be out of date, and otherwise null. */
+export function selectStaleDataLabel(state: RootState): string | null {
+  const timeText = selectIsDataStale(state) && selectLastSyncTimeText(state);
+  return timeText ? `As of ${timeText}` : null;
+}
+
+export function formatQueuedCount(count: number): string {
+  return `${count} waiting to sync`;
+}
+
+export function formatRejectedCount(count: number): string {
+  return `${formatCount(count, 'inspection')} could not be sent in full`;
+}
