@@ -4,9 +4,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { useNotifications } from '../hooks/notifications/useNotifications';
 import { usePlatformServices } from '../hooks/usePlatformServices';
-import { RootNavigator } from '../navigation/RootNavigator';
 import { LINKING_CONFIG } from '../navigation/linking';
-import { selectSession, selectUser, useAppSelector } from '../store';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { selectSession, selectUserId, useAppSelector } from '../store';
 import { useColors } from '../theme/useTheme';
 import { SplashScreen } from './SplashScreen';
 import { useAppStartup } from './startup/useAppStartup';
@@ -23,7 +23,7 @@ function NotificationListener(): null {
 function Navigation(): ReactNode {
   const { serverUrl } = usePlatformServices();
   const { background } = useColors();
-  const userId = useAppSelector((state) => selectUser(state)?.id);
+  const userId = useAppSelector(selectUserId);
   const [isReady, setIsReady] = useState(false);
   const linking = useMemo(
     () => ({ prefixes: ['putlog://', serverUrl], config: LINKING_CONFIG }),
@@ -42,7 +42,7 @@ function Navigation(): ReactNode {
     >
       <OverlayHost>
         <RootNavigator userId={userId} />
-        {isReady && userId !== undefined && <NotificationListener key={userId} />}
+        {isReady && userId !== null && <NotificationListener key={userId} />}
       </OverlayHost>
     </NavigationContainer>
   );

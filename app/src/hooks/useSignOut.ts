@@ -27,7 +27,8 @@ export function useSignOut(): () => void {
           confirmLabel: 'Sign out',
         });
 
-  return useAsyncAction(async () => {
+  const [handleSignOut] = useAsyncAction(async () => {
     if (await confirmSignOut()) await dispatch(signOut());
-  }).run;
+  });
+  return handleSignOut;
 }

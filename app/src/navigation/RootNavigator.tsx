@@ -26,18 +26,18 @@ import SyncScreen from '../screens/Sync/SyncScreen';
 import TagOrdersScreen from '../screens/TagOrders/TagOrdersScreen';
 import TagsScreen from '../screens/Tags/TagsScreen';
 import TeamScreen from '../screens/Team/TeamScreen';
+import { lazyScreens } from './lazyScreens';
+import type { RootStackParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { Sidebar } from './Sidebar';
 import { SignedInScreenGate } from './SignedInScreenGate';
 import { Tabs } from './Tabs';
-import { lazyScreens } from './lazyScreens';
-import type { RootStackParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** A change of `userId` discards every open screen. */
-export function RootNavigator({ userId }: { userId: string | undefined }): ReactNode {
-  const hasSidebar = useIsWideLayout() && userId !== undefined;
+export function RootNavigator({ userId }: { userId: string | null }): ReactNode {
+  const hasSidebar = useIsWideLayout() && userId !== null;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
@@ -52,7 +52,7 @@ export function RootNavigator({ userId }: { userId: string | undefined }): React
         </Row>
       )}
     >
-      {userId === undefined ? (
+      {userId === null ? (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />

@@ -32,13 +32,13 @@ const MAX_MOUNTED_DEPTH = 6;
 function FirstSyncScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(selectRefreshFailure);
-  const signOutAction = useAsyncAction(() => dispatch(signOut()));
+  const [handleSignOut] = useAsyncAction(() => dispatch(signOut()));
   return (
     <Screen title="Putlog" caption="Loading your scaffolds" leading="logo" isFullWidth>
       {failure ? (
         <>
           <ErrorState error={failure} onRetry={() => dispatch(syncNow())} />
-          <Button label="Sign out" variant="text" onPress={signOutAction.run} />
+          <Button label="Sign out" variant="text" onPress={handleSignOut} />
         </>
       ) : (
         <Skeleton />

@@ -37,10 +37,6 @@ export interface FakeServices extends PlatformServices {
   instanceCoordinator: FakeInstanceCoordinator;
 }
 
-/**
- * Assembles one fake device. To simulate a restart, pass the previous instance's `keyValueStore`,
- * `photoFileStore` and `tokenStore` in `overrides`.
- */
 export function createFakeServices(
   overrides: Pick<PlatformServices, 'serverUrl'> & Partial<FakeServices>,
 ): FakeServices {

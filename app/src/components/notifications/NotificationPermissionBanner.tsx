@@ -10,7 +10,7 @@ export function NotificationPermissionBanner(): ReactNode {
   const dispatch = useAppDispatch();
   const isChannelOn = useAppSelector(selectUser)?.notificationPreferences.channels.push;
   const { data: permission } = useGetPushPermissionQuery(undefined);
-  const { run, isRunning } = useAsyncAction(() => dispatch(requestPushPermission()));
+  const [requestPermission, isRunning] = useAsyncAction(() => dispatch(requestPushPermission()));
   if (!isChannelOn || permission !== 'undetermined') return null;
   return (
     <Banner
@@ -21,7 +21,7 @@ export function NotificationPermissionBanner(): ReactNode {
         label: 'Turn on',
         accessibilityLabel: 'Turn on notifications',
         isLoading: isRunning,
-        onPress: run,
+        onPress: requestPermission,
       }}
     />
   );

@@ -1,7 +1,7 @@
 import { formatNumber } from '@putlog/domain';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { ListScreen } from '../../components/layout/ListScreen';
 import type { HeaderAction } from '../../components/layout/headerProps';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { Button } from '../../components/ui/Button';
@@ -32,7 +32,9 @@ export default function AlertsScreen(): ReactNode {
   const [markRead] = useMarkNotificationsReadMutation();
   const notifications = useMemo(() => data?.pages.flatMap(({ items }) => items) ?? [], [data]);
   const unreadCount = useUnreadAlertCount();
-  const markAllRead = useAsyncAction(() => markRead({ newestId: notifications[0]?.id }).unwrap());
+  const [markAllRead, isMarkingAllRead] = useAsyncAction(() =>
+    markRead({ newestId: notifications[0]?.id }).unwrap(),
+  );
   const loadNextPage = (): void => void fetchNextPage();
 
   function renderEmptyContent(): ReactElement {
@@ -80,8 +82,8 @@ export default function AlertsScreen(): ReactNode {
             label="Mark all as read"
             icon="checkmark-done"
             variant="text"
-            isLoading={markAllRead.isRunning}
-            onPress={markAllRead.run}
+            isLoading={isMarkingAllRead}
+            onPress={markAllRead}
           />
         </Row>
       )}

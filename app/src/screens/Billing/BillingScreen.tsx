@@ -16,8 +16,8 @@ import {
   useAppSelector,
 } from '../../store';
 import { CheckoutAction } from './CheckoutAction';
-import { SubscriptionCard } from './SubscriptionCard';
 import { describeSubscription } from './describeSubscription';
+import { SubscriptionCard } from './SubscriptionCard';
 
 /** The payment's webhook can arrive after the user has returned from the checkout. */
 const PAYMENT_POLLING_INTERVAL_MS = 5000;
@@ -33,7 +33,7 @@ export default function BillingScreen(): ReactNode {
     pollingInterval: checkoutLabel ? PAYMENT_POLLING_INTERVAL_MS : 0,
   });
   const supportEmail = billing?.supportEmail;
-  const composeEmail = useAsyncAction((address: string) =>
+  const [composeEmail] = useAsyncAction((address: string) =>
     linkHandler.openUrl(`mailto:${address}`),
   );
 
@@ -81,7 +81,7 @@ export default function BillingScreen(): ReactNode {
                 icon="mail"
                 title="Invoices, changes and cancelling"
                 subtitle={supportEmail}
-                onPress={() => composeEmail.run(supportEmail)}
+                onPress={() => composeEmail(supportEmail)}
               />
             </RowGroup>
           )}

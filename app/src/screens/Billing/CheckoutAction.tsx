@@ -16,7 +16,7 @@ interface CheckoutActionProps {
 export function CheckoutAction({ label, billing }: CheckoutActionProps): ReactNode {
   const { linkHandler } = usePlatformServices();
   const [createCheckout] = useCreateCheckoutMutation();
-  const { run, isRunning } = useAsyncAction(async () => {
+  const [openCheckout, isRunning] = useAsyncAction(async () => {
     const { checkoutUrl } = await createCheckout(undefined).unwrap();
     await linkHandler.openUrl(checkoutUrl);
   });
@@ -25,6 +25,12 @@ export function CheckoutAction({ label, billing }: CheckoutActionProps): ReactNo
     return <Banner title="Online payment is not set up" message={`To pay, contact ${contact}.`} />;
   }
   return (
-    <Button label={label} icon="card-outline" size="large" isLoading={isRunning} onPress={run} />
+    <Button
+      label={label}
+      icon="card-outline"
+      size="large"
+      isLoading={isRunning}
+      onPress={openCheckout}
+    />
   );
 }

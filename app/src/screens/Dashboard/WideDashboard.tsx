@@ -22,7 +22,7 @@ import type { DashboardList } from './useDashboardList';
 export function WideDashboard({ list }: { list: DashboardList }): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const refreshAction = useAsyncAction(() => dispatch(syncNow()));
+  const [startSync, isSyncing] = useAsyncAction(() => dispatch(syncNow()));
   const today = useAppSelector((state) => {
     const { now, timeZone } = selectTimeContext(state);
     return formatZonedTime(now, timeZone, 'EEEE d MMMM');
@@ -37,8 +37,8 @@ export function WideDashboard({ list }: { list: DashboardList }): ReactNode {
           label: 'Refresh',
           icon: 'refresh',
           isIconOnly: true,
-          isLoading: refreshAction.isRunning,
-          onPress: refreshAction.run,
+          isLoading: isSyncing,
+          onPress: startSync,
         },
       ]}
       wideAccessory={

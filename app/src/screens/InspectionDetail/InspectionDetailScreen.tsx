@@ -4,7 +4,6 @@ import {
   formatCoordinates,
   formatDateTime,
   isUseProhibited,
-  joinPhrases,
   STATUS_LABELS,
 } from '@putlog/domain';
 import type { ReactNode } from 'react';
@@ -15,7 +14,7 @@ import { PendingScreen } from '../../components/layout/PendingScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { InspectionPhotos } from '../../components/photo/InspectionPhotos';
-import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
+import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
 import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
 import { STATUS_APPEARANCE } from '../../components/status/statusAppearance';
 import { Badge } from '../../components/ui/Badge';
@@ -57,8 +56,8 @@ export default function InspectionDetailScreen({
           <Screen
             isFullWidth
             title="Inspection"
-            caption={joinPhrases([scaffold.ref, project.name])}
-            breadcrumbs={getProjectBreadcrumbs(project, scaffold)}
+            {...getScaffoldHeaderProps(project, scaffold)}
+
             wideAccessory={reportButton}
             footer={!isWide && reportButton}
           >

@@ -1,10 +1,10 @@
-import { formatRelativeDateTime, joinPhrases } from '@putlog/domain';
+import { formatRelativeDateTime } from '@putlog/domain';
 import { memo, type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { FormFooter } from '../../components/form/FormFooter';
 import { Screen } from '../../components/layout/Screen';
 import { useConfirm } from '../../components/overlay/useConfirm';
-import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
+import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { Banner } from '../../components/ui/Banner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -53,7 +53,7 @@ export const InspectionForm = memo(function InspectionForm({
     (state) => restoredAt !== null && formatRelativeDateTime(restoredAt, selectTimeContext(state)),
   );
 
-  const discardAction = useAsyncAction(async () => {
+  const [handleDiscard] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       icon: 'trash',
       tone: 'danger',
@@ -69,13 +69,13 @@ export const InspectionForm = memo(function InspectionForm({
   return (
     <Screen
       title="New inspection"
-      caption={joinPhrases([scaffold.ref, project.name])}
+      {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-      breadcrumbs={getProjectBreadcrumbs(project, scaffold)}
+
       actions={
         updatedAt === null
           ? []
-          : [{ label: 'Discard draft', icon: 'trash-outline', onPress: discardAction.run }]
+          : [{ label: 'Discard draft', icon: 'trash-outline', onPress: handleDiscard }]
       }
       scrollViewRef={scrollViewRef}
       footer={<FormFooter form={form} submitLabel="Save inspection" />}

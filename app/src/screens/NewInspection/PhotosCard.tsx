@@ -36,7 +36,7 @@ export function PhotosCard({ draft, isCapturing, onCapture }: PhotosCardProps): 
   const photos = useLocalPhotos(draft.photos);
   const isFull = photos.length >= MAX_PHOTOS_PER_INSPECTION;
 
-  const removeAction = useAsyncAction(async (photo: Photo, photoNumber: number) => {
+  const [removePhoto] = useAsyncAction(async (photo: Photo, photoNumber: number) => {
     const isConfirmed = await confirm({
       icon: 'trash',
       tone: 'danger',
@@ -53,7 +53,7 @@ export function PhotosCard({ draft, isCapturing, onCapture }: PhotosCardProps): 
       title="Photos"
       titleDetail={`${photos.length} of ${MAX_PHOTOS_PER_INSPECTION}`}
     >
-      <PhotoGrid photos={photos} thumbnailSize={TILE_SIZE} onRemove={removeAction.run}>
+      <PhotoGrid photos={photos} thumbnailSize={TILE_SIZE} onRemove={removePhoto}>
         {!isFull &&
           photoCapture.sources.map((source) => (
             <Touchable

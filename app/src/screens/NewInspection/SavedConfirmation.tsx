@@ -1,10 +1,10 @@
 import { formatCoordinates, formatCount, joinPhrases, STATUS_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
 import { formatTickedCount } from '../../components/inspection/checklistText';
+import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
 import { Screen } from '../../components/layout/Screen';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
-import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
+import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
 import { StatusPanel } from '../../components/scaffold/StatusPanel';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Flex';
@@ -62,9 +62,9 @@ export function SavedConfirmation({
   return (
     <Screen
       title="Inspection saved"
-      caption={joinPhrases([scaffold.ref, project.name])}
+      {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-      breadcrumbs={getProjectBreadcrumbs(project, scaffold)}
+
       footer={
         <Row gap="sm" isWrapping>
           <Button

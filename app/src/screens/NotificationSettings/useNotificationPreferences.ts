@@ -13,20 +13,18 @@ export function useNotificationPreferences(): [
   const { instanceCoordinator } = usePlatformServices();
   const savedPreferences = useAppSelector(selectUser)?.notificationPreferences;
   const [pendingPreferences, setPendingPreferences] = useState<NotificationPreferences>();
-  const { run: savePreferences } = useAsyncAction(
-    (notificationPreferences: NotificationPreferences) => {
-      setPendingPreferences(notificationPreferences);
-      return instanceCoordinator
-        .runExclusive('notificationPreferences', () =>
-          dispatch(updateUser({ notificationPreferences })),
-        )
-        .finally(() =>
-          setPendingPreferences((latest) =>
-            latest === notificationPreferences ? undefined : latest,
-          ),
-        );
-    },
-  );
+  const [savePreferences] = useAsyncAction((notificationPreferences: NotificationPreferences) => {
+    setPendingPreferences(notificationPreferences);
+    return instanceCoordinator
+      .runExclusive('notificationPreferences', () =>
+        dispatch(updateUser({ notificationPreferences })),
+      )
+      .finally(() =>
+        setPendingPreferences((latest) =>
+          latest === notificationPreferences ? undefined : latest,
+        ),
+      );
+  });
   return [
     pendingPreferences ?? savedPreferences ?? DEFAULT_NOTIFICATION_PREFERENCES,
     savePreferences,

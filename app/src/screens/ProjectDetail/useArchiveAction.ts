@@ -29,9 +29,10 @@ export function useArchiveAction(project: Project, hasScaffoldsInService: boolea
     return false;
   }
 
-  return useAsyncAction(async () => {
+  const [toggleArchived] = useAsyncAction(async () => {
     if (!project.archived && !(await confirmArchiving())) return;
     await dispatch(updateProject(project.id, { archived: !project.archived }));
     showToast(project.archived ? 'Project restored' : 'Project archived');
-  }).run;
+  });
+  return toggleArchived;
 }

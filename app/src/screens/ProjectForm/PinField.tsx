@@ -15,7 +15,7 @@ const FAILURE_MESSAGES = {
 export function PinField({ form }: { form: ProjectForm }): ReactNode {
   const { locationProvider } = usePlatformServices();
   const showToast = useToast();
-  const locateAction = useAsyncAction(async () => {
+  const [fillCurrentLocation, isLocating] = useAsyncAction(async () => {
     const location = await locationProvider.getCurrentPosition();
     if (location.status !== 'found') showToast(FAILURE_MESSAGES[location.status], 'danger');
     else
@@ -38,8 +38,8 @@ export function PinField({ form }: { form: ProjectForm }): ReactNode {
         label="Use my location"
         icon="locate"
         variant="outlined"
-        isLoading={locateAction.isRunning}
-        onPress={locateAction.run}
+        isLoading={isLocating}
+        onPress={fillCurrentLocation}
         style={{ alignSelf: 'flex-start' }}
       />
     </>

@@ -1,6 +1,5 @@
 import {
   formatTagCode,
-  joinPhrases,
   replaceTagRequestSchema,
   RETIREMENT_REASON_LABELS,
   type Scaffold,
@@ -16,8 +15,8 @@ import { RadioGroup } from '../../components/form/RadioGroup';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { useToast } from '../../components/overlay/useToast';
-import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
 import { formatCurrentTag } from '../../components/scaffold/formatCurrentTag';
+import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
 import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
 import { ScanTagButton } from '../../components/scanner/ScanTagButton';
 import { TAG_CODE_INPUT_PROPS } from '../../components/scanner/tagCodeInputProps';
@@ -86,9 +85,9 @@ function TagReplacementForm({
     <FormScreen
       form={form}
       title={actionLabel}
-      caption={joinPhrases([scaffold.ref, project.name])}
+      {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-      breadcrumbs={getProjectBreadcrumbs(project, scaffold)}
+
       submitLabel="Continue"
     >
       {currentTagId !== null && (

@@ -33,7 +33,7 @@ export function ScaffoldMenu({
   const isManager = useAppSelector(selectIsManager);
   const params = { scaffoldId: scaffold.id };
 
-  const dismantleAction = useAsyncAction(async () => {
+  const [handleDismantle] = useAsyncAction(async () => {
     const tagNote = scaffold.currentTagCode
       ? `, and tag ${formatTagCode(scaffold.currentTagCode)} becomes a spare`
       : '';
@@ -73,7 +73,7 @@ export function ScaffoldMenu({
           tone: 'danger',
           title: 'Mark dismantled',
           subtitle: 'Ends its inspections and frees its tag',
-          onPress: () => requireConnection('Marking a scaffold dismantled', dismantleAction.run),
+          onPress: () => requireConnection('Marking a scaffold dismantled', handleDismantle),
         },
       ]}
     />

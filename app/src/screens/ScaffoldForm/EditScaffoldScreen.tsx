@@ -1,10 +1,10 @@
-import { joinPhrases, scaffoldDetailsSchema } from '@putlog/domain';
+import { scaffoldDetailsSchema } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { FormTextField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useToast } from '../../components/overlay/useToast';
-import { getProjectBreadcrumbs } from '../../components/project/projectBreadcrumbs';
+import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
 import { ScaffoldLoader } from '../../components/scaffold/ScaffoldLoader';
 import { Card } from '../../components/ui/Card';
 import type { ScreenProps } from '../../navigation/routes';
@@ -35,9 +35,9 @@ function ScaffoldEditor({ item: { scaffold, project } }: { item: ScaffoldItem })
     <FormScreen
       form={form}
       title="Edit scaffold"
-      caption={joinPhrases([scaffold.ref, project.name])}
+      {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-      breadcrumbs={getProjectBreadcrumbs(project, scaffold)}
+
       submitLabel="Save scaffold"
     >
       <Card icon="grid" title="Scaffold">

@@ -15,8 +15,8 @@ export function RejectedItemActions({ item }: { item: QueueItem }): ReactNode {
   const { scaffoldRef, request } = item;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const retryAction = useAsyncAction(() => dispatch(retryQueueItem(request.id)));
-  const dismissAction = useAsyncAction(async () => {
+  const [retryUpload, isRetrying] = useAsyncAction(() => dispatch(retryQueueItem(request.id)));
+  const [skipUnsentPhotos] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       icon: 'images',
       tone: 'danger',
@@ -36,8 +36,8 @@ export function RejectedItemActions({ item }: { item: QueueItem }): ReactNode {
         icon="refresh"
         variant="outlined"
         isExpanded
-        isLoading={retryAction.isRunning}
-        onPress={retryAction.run}
+        isLoading={isRetrying}
+        onPress={retryUpload}
       />
       {isDismissible(item) && (
         <Button
@@ -46,7 +46,7 @@ export function RejectedItemActions({ item }: { item: QueueItem }): ReactNode {
           variant="outlined"
           tone="danger"
           isExpanded
-          onPress={dismissAction.run}
+          onPress={skipUnsentPhotos}
         />
       )}
     </Row>

@@ -31,16 +31,11 @@ export function SyncSummaryCard(): ReactNode {
   const lastSyncText = useAppSelector(selectLastSyncText);
   const failure = useAppSelector(selectRefreshFailure);
   const { total, unreadable } = useAppSelector(selectQueueCounts);
-  const syncAction = useAsyncAction(() => dispatch(syncNow()));
+  const [startSync, isSyncing] = useAsyncAction(() => dispatch(syncNow()));
   const unsentCount = total + unreadable;
   const onlineIcon = unsentCount === 0 ? 'cloud-done' : 'cloud-upload';
   const syncButton = (
-    <Button
-      label="Sync now"
-      icon="sync"
-      isLoading={syncAction.isRunning}
-      onPress={syncAction.run}
-    />
+    <Button label="Sync now" icon="sync" isLoading={isSyncing} onPress={startSync} />
   );
 
   return (

@@ -34,16 +34,16 @@ export function InviteSheet({
   const [sendInvite] = useSendInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
 
-  const shareAction = useAsyncAction(async () => {
+  const [shareLink] = useAsyncAction(async () => {
     if ((await linkHandler.shareUrl(inviteUrl)) === 'copied') showToast('Link copied');
   });
-  const resendAction = useAsyncAction(async () => {
+  const [resendInvite, isResending] = useAsyncAction(async () => {
     onResent(await sendInvite({ email, role }).unwrap());
     showToast(
       isEmailEnabled ? 'Invite sent again' : `Link renewed for ${INVITE_VALIDITY_DAYS} days`,
     );
   });
-  const revokeAction = useAsyncAction(async () => {
+  const [handleRevoke, isRevoking] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: `Revoke the invite for ${email}?`,
       message: 'Its link stops working. You can invite them again later.',
@@ -83,22 +83,22 @@ export function InviteSheet({
           <Button
             label={Platform.OS === 'web' ? 'Copy link' : 'Share link'}
             icon="link"
-            onPress={shareAction.run}
+            onPress={shareLink}
           />
         </>
       )}
       <Button
         label={isEmailEnabled ? 'Resend invite' : 'Renew link'}
         variant={isExpired ? 'filled' : 'outlined'}
-        isLoading={resendAction.isRunning}
-        onPress={resendAction.run}
+        isLoading={isResending}
+        onPress={resendInvite}
       />
       <Button
         label="Revoke invite"
         variant="text"
         tone="danger"
-        isLoading={revokeAction.isRunning}
-        onPress={revokeAction.run}
+        isLoading={isRevoking}
+        onPress={handleRevoke}
       />
     </Sheet>
   );
