@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 
 /** Sets the title of the current route, which the browser shows on its tab. */
 export function useScreenTitle(title: string): void {
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // setOptions renders the navigator again, which a transition leaves until after the paint.
+  useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
 }

@@ -5,19 +5,24 @@ import { SPACING } from '../../theme/tokens';
 import { Column } from '../ui/Flex';
 import { type TableColumn, TableFooter, TableHeader } from '../ui/Table';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useIsTyping } from './useIsTyping';
 import { type RefreshOptions, useRefreshControl } from './useRefreshControl';
 import { useScreenLayout } from './useScreenLayout';
 
+const PHONE_VISIBLE_ROW_COUNT = 6;
+
 /** Small batches keep a keystroke or a filter change within one frame budget. */
 export const VIRTUALIZATION_PROPS = {
-  initialNumToRender: 8,
-  maxToRenderPerBatch: 6,
+  initialNumToRender: PHONE_VISIBLE_ROW_COUNT,
+  maxToRenderPerBatch: 3,
   windowSize: 3,
   updateCellsBatchingPeriod: 16,
 };
 
 interface ListScreenProps<Item> extends ScreenFrameProps, RefreshOptions {
   items: readonly Item[];
+  /** While it is being typed, a phone renders only the visible rows. */
+  searchQuery?: string;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** On a wide screen, frames the items as a table; `renderItem` then returns a TableRow. */
@@ -36,6 +41,7 @@ function ItemSeparator(): ReactNode {
 /** A screen with a virtualised list. Its children scroll above the first item. */
 export function ListScreen<Item>({
   items,
+  searchQuery,
   getKey,
   renderItem,
   columns,
@@ -47,6 +53,7 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
   const isWide = useIsWideLayout();
+  const isTyping = useIsTyping(searchQuery);
   const isFullWidth = frameProps.isFullWidth ?? columns !== undefined;
   const { contentStyle } = useScreenLayout({ isFullWidth });
   const refreshControl = useRefreshControl({ onRefresh });
@@ -55,7 +62,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps} isFullWidth={isFullWidth}>
       <FlatList
         {...VIRTUALIZATION_PROPS}
-        data={items}
+        data={isTyping && !isWide ? items.slice(0, PHONE_VISIBLE_ROW_COUNT) : items}
         // Android's default detaches a focused field in the header when it scrolls out of view.
         removeClippedSubviews={false}
         keyExtractor={getKey}

@@ -75,6 +75,7 @@ export default function ProjectsScreen(): ReactNode {
       actions={isManager ? [ADD_ACTION] : []}
       items={matchesByFilter[filter]}
       columns={PROJECT_COLUMNS}
+      searchQuery={query}
       getKey={({ id }) => id}
       renderItem={(project) => <ProjectRow project={project} />}
       emptyContent={<EmptyState {...getEmptyState(query, filter, isManager)} />}

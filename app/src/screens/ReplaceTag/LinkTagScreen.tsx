@@ -26,6 +26,7 @@ export default function LinkTagScreen({ route }: ScreenProps<'LinkTag'>): ReactN
       caption={`For tag ${formatTagCode(tagCode)}`}
       items={items}
       columns={SCAFFOLD_COLUMNS}
+      searchQuery={query}
       getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} onSelect={selectItem} />}
       emptyContent={

@@ -1,6 +1,6 @@
 import type { Tag } from '@putlog/domain';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { usePlatformServices } from '../../hooks/usePlatformServices';
 import type { Destination } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -41,7 +41,7 @@ export function useTagLookup(): TagLookup {
     latestLookupId.current += 1;
     setState({ status: 'idle' });
   }, []);
-  useFocusEffect(useCallback(() => resetLookup, [resetLookup]));
+  useFocusEffect(useCallback(() => () => startTransition(resetLookup), [resetLookup]));
 
   // The recheck can find that a colleague has linked a tag that the cache had as unassigned.
   const shownTag = useAppSelector((rootState) =>

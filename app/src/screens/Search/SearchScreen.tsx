@@ -31,6 +31,7 @@ export default function SearchScreen(): ReactNode {
       title="Find scaffold"
       items={items}
       columns={SCAFFOLD_COLUMNS}
+      searchQuery={query}
       getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} />}
       emptyContent={

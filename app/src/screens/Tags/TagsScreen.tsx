@@ -77,6 +77,7 @@ export default function TagsScreen(): ReactNode {
       actions={isWide ? [ORDER_ACTION, generateAction, printAction] : []}
       columns={TAG_COLUMNS}
       items={tagsByFilter[filter]}
+      searchQuery={query}
       getKey={({ code }) => code}
       renderItem={(tag) => <TagRow tag={tag} onOpen={setOpenCode} />}
       emptyContent={
