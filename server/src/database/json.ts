@@ -38,7 +38,14 @@ export async function* selectJsonArray(
       `fetch ${ROWS_PER_CHUNK} json_rows`,
     );
     if (rows.length === 0) break;
-    yield separator + rows.map(({ json }) => json).join();
+    // pg's result outlives minor garbage collections. Emptying `rows` frees their text early.
+    yield (
+      separator +
+      rows
+        .splice(0)
+        .map(({ json }) => json)
+        .join()
+    );
   }
   yield ']';
   await transaction.execute(sql`close json_rows`);

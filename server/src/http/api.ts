@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyRateLimit from '@fastify/rate-limit';
@@ -9,13 +8,8 @@ import type { ServerDependencies } from '../dependencies';
 import { ROUTE_PLUGINS } from '../modules/routePlugins';
 import { ApiError } from './ApiError';
 import { registerAccessControl } from './access';
+import { COMPRESSION_OPTIONS } from './compressionOptions';
 import { registerOpenApi } from './openApi';
-
-/** A third of the default's CPU time on a large snapshot, for 13% more bytes. */
-const BROTLI_OPTIONS = {
-  chunkSize: 64 * 1024,
-  params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 3, [zlibConstants.BROTLI_PARAM_LGWIN]: 18 },
-};
 
 /** Call this as the response is sent: an earlier time would set the app's clock back. */
 export function setApiHeaders(reply: FastifyReply, clock: Clock): FastifyReply {
@@ -36,13 +30,7 @@ export async function registerApi(
   server.setNotFoundHandler(({ method }) => {
     throw new ApiError('NOT_FOUND', `no API route matches this ${method} request`);
   });
-  await server.register(fastifyCompress, {
-    encodings: ['br', 'gzip'],
-    brotliOptions: BROTLI_OPTIONS,
-    globalDecompression: false,
-    // Up to this size, a stream pipeline costs more than the compression itself.
-    syncThreshold: 64 * 1024,
-  });
+  await server.register(fastifyCompress, COMPRESSION_OPTIONS);
   await server.register(fastifyCookie, {
     parseOptions: { secure: dependencies.settings.publicUrl.startsWith('https:') },
   });
