@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { companies } from '../../database/schema/accounts';
 import { subscriptionEvents } from '../../database/schema/billing';
-import { ApiError } from '../../http/ApiError';
+import { lockCompany } from '../companies/lockCompany';
 
 type SubscriptionEvent = typeof subscriptionEvents.$inferInsert;
 
@@ -31,14 +31,7 @@ export async function recordSubscriptionEvent(
   transaction: Transaction,
   event: SubscriptionEvent,
 ): Promise<void> {
-  const isEventCompany = eq(companies.id, event.companyId);
-  const [company] = await transaction
-    .select({ id: companies.id })
-    .from(companies)
-    .where(isEventCompany)
-    .for('no key update');
-  if (!company) throw new ApiError('NOT_FOUND', `company ${event.companyId} does not exist`);
-
+  await lockCompany(transaction, event.companyId);
   const { rowCount } = await transaction
     .insert(subscriptionEvents)
     .values(event)
@@ -48,7 +41,10 @@ export async function recordSubscriptionEvent(
   const events = await transaction
     .select()
     .from(subscriptionEvents)
-    .where(eq(subscriptionEvents.companyId, company.id))
+    .where(eq(subscriptionEvents.companyId, event.companyId))
     .orderBy(subscriptionEvents.occurredAt, desc(subscriptionEvents.state), subscriptionEvents.id);
-  await transaction.update(companies).set(events.reduce(applyEvent, {})).where(isEventCompany);
+  await transaction
+    .update(companies)
+    .set(events.reduce(applyEvent, {}))
+    .where(eq(companies.id, event.companyId));
 }

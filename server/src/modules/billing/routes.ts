@@ -48,7 +48,7 @@ export const registerBillingRoutes: RoutePlugin = (server, dependencies) => {
     },
     async (request, reply) => {
       await receiveWebhook(dependencies, request);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 };

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, type SubscriptionState, toTimestamp } from '@putlog/domain';
+import { type Company, DAY_MS, type SubscriptionState, toTimestamp } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../../database/connection';
-import { getOnlyRow } from '../../database/queries';
 import { companies, users } from '../../database/schema/accounts';
 import type { ServerDependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { getCompany } from '../companies/getCompany';
 import { recordSubscriptionEvent } from './recordSubscriptionEvent';
 
 interface SubscriptionChange {
@@ -20,7 +20,7 @@ interface SubscriptionChange {
 export function setSubscription(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   { email, state, trialDays }: SubscriptionChange,
-): Promise<typeof companies.$inferSelect> {
+): Promise<Company> {
   return runInTransaction(database, async (transaction) => {
     const [member] = await transaction
       .select({ companyId: users.companyId })
@@ -29,7 +29,6 @@ export function setSubscription(
     if (!member) throw new ApiError('NOT_FOUND', `no user has the email ${email}`);
 
     const now = clock.now().getTime();
-    const isMemberCompany = eq(companies.id, member.companyId);
     await recordSubscriptionEvent(transaction, {
       id: `operator_${randomUUID()}`,
       companyId: member.companyId,
@@ -38,8 +37,11 @@ export function setSubscription(
     });
     if (state === 'trial') {
       const trialEndsAt = toTimestamp(now + trialDays * DAY_MS);
-      await transaction.update(companies).set({ trialEndsAt }).where(isMemberCompany);
+      await transaction
+        .update(companies)
+        .set({ trialEndsAt })
+        .where(eq(companies.id, member.companyId));
     }
-    return getOnlyRow(await transaction.select().from(companies).where(isMemberCompany));
+    return getCompany(transaction, member.companyId);
   });
 }

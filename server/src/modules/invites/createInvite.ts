@@ -18,6 +18,7 @@ import { hashToken } from '../auth/opaqueToken';
 import { lockCompany } from '../companies/lockCompany';
 import type { EmailContent } from '../email/EmailContent';
 import { enqueueEmail } from '../email/enqueueEmail';
+import { isActiveManager } from '../users/conditions';
 import { getUsableInvite } from './getUsableInvite';
 import { deriveInviteToken, matchOpenInvites, toInvite } from './openInvites';
 
@@ -48,7 +49,7 @@ function describeExistingAccount(
 
 /** A deactivation or demotion can commit while the request waits for the company's lock. */
 async function assertActiveManager(transaction: Transaction, userId: string): Promise<void> {
-  const condition = and(eq(users.id, userId), eq(users.role, 'manager'), eq(users.active, true));
+  const condition = and(eq(users.id, userId), isActiveManager);
   if ((await transaction.$count(users, condition)) === 0) {
     throw new ApiError('MANAGER_ROLE_REQUIRED', `user ${userId} is not an active manager`);
   }

@@ -10,6 +10,7 @@ import { revokeUserSessions } from '../auth/sessions';
 import { lockCompany } from '../companies/lockCompany';
 import { revokeOpenInvites } from '../invites/openInvites';
 import { MEMBER_COLUMNS } from '../users/columns';
+import { isActiveManager } from '../users/conditions';
 
 /** A read-only company can still deactivate a member. One active manager always remains. */
 export async function updateMember(
@@ -31,10 +32,7 @@ export async function updateMember(
       .returning(MEMBER_COLUMNS);
     const member = requireFound(updatedRow, 'member', memberId);
 
-    const activeManagerCount = await transaction.$count(
-      users,
-      and(isInCompany, eq(users.role, 'manager'), eq(users.active, true)),
-    );
+    const activeManagerCount = await transaction.$count(users, and(isInCompany, isActiveManager));
     if (activeManagerCount === 0) {
       throw new ApiError('LAST_MANAGER', `member ${memberId} is the last active manager`);
     }

@@ -1,5 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
-import { isActiveInspector } from '../users/isActiveInspector';
+import { isActiveInspector } from '../users/conditions';
 
 /**
  * Selects `(project_id, user_id)` for each project in the subquery `projectIds`: the active

@@ -29,7 +29,7 @@ export const registerNotificationRoutes: RoutePlugin = (server, dependencies) =>
     },
     async ({ actor, body }, reply) => {
       await markNotificationsRead(dependencies, actor, body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 };

@@ -6,7 +6,7 @@ import { projects } from '../../database/schema/projects';
 import type { Actor } from '../../http/access';
 import { getNaturallySortedPage } from '../../http/naturalPagination';
 import { requireFound } from '../../http/requireFound';
-import { isActiveInspector } from '../users/isActiveInspector';
+import { isActiveInspector } from '../users/conditions';
 
 const { companyId, createdAt, updatedAt, ...storedColumns } = getTableColumns(projects);
 

@@ -1,10 +1,10 @@
 import { getReportMetadata } from '@putlog/domain';
 import { and, eq } from 'drizzle-orm';
-import { getOnlyRow, matchTenantRow } from '../../database/queries';
-import { companies } from '../../database/schema/accounts';
+import { matchTenantRow } from '../../database/queries';
 import { inspections, photos } from '../../database/schema/inspections';
 import type { ServerDependencies } from '../../dependencies';
 import { requireFound } from '../../http/requireFound';
+import { getCompany } from '../companies/getCompany';
 import type { Download } from '../downloads/sendDownload';
 import { getInspectionRecordPage } from './inspectionRecords';
 import { renderReport } from './renderReport';
@@ -19,12 +19,7 @@ export async function createReport(
     matchTenantRow(inspections, companyId, inspectionId),
   );
   const record = requireFound(row, 'inspection', inspectionId);
-  const { timeZone } = getOnlyRow(
-    await database
-      .select({ timeZone: companies.timeZone })
-      .from(companies)
-      .where(eq(companies.id, companyId)),
-  );
+  const { timeZone } = await getCompany(database, companyId);
   const photoRows = await database
     .select({ photoIndex: photos.photoIndex, fileKey: photos.fileKey })
     .from(photos)

@@ -2,6 +2,7 @@ import {
   CHECKLIST_ITEMS,
   CHECKLIST_LABELS,
   DO_NOT_USE_LABEL,
+  getUntickedItems,
   isUseProhibited,
   STATUS_LABELS,
 } from '@putlog/domain';
@@ -55,9 +56,7 @@ export const REGISTER_PDF_COLUMNS: Column[] = [
     heading: 'Checklist',
     width: 72,
     createCell: ({ checklist }) => {
-      const labels = CHECKLIST_ITEMS.filter((item) => !checklist[item]).map(
-        (item) => CHECKLIST_LABELS[item],
-      );
+      const labels = getUntickedItems(checklist).map((item) => CHECKLIST_LABELS[item]);
       if (labels.length === 0) return [{ text: 'All ticked' }];
       if (labels.length === CHECKLIST_ITEMS.length) return [{ text: 'None ticked', isBold: true }];
       return [{ text: 'Not ticked:', isBold: true }, { text: labels.join('\n') }];

@@ -3,7 +3,7 @@ import type { QueryExecutor } from '../../database/connection';
 import { defineQuery, getOnlyRow } from '../../database/queries';
 import type { Actor } from '../../http/access';
 import { isScaffoldInService } from '../scaffolds/scaffoldQueries';
-import { isActiveInspector } from '../users/isActiveInspector';
+import { isActiveInspector } from '../users/conditions';
 
 /** `xmin` is PostgreSQL's row version: the transaction that last wrote the row. */
 function sumRowHashes(source: SQL): SQL {

@@ -1,10 +1,9 @@
 import { PassThrough, type Readable } from 'node:stream';
-import { companySchema } from '@putlog/domain';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { type Database, runInTransaction, type Transaction } from '../../database/connection';
 import { selectJsonArray } from '../../database/json';
-import { companies } from '../../database/schema/accounts';
 import type { Actor } from '../../http/access';
+import { getCompany } from '../companies/getCompany';
 import { PROJECT_COLUMNS } from '../projects/projectQueries';
 import { isScaffoldInService, SCAFFOLD_COLUMNS } from '../scaffolds/scaffoldQueries';
 import { isOpenOrRetiredLink, TAG_COLUMNS } from '../tags/tagQueries';
@@ -15,10 +14,10 @@ async function* generateSnapshotJson(
   { companyId, userId }: Actor,
 ): AsyncGenerator<string> {
   const user = await getUser(transaction, userId);
-  const [company] = await transaction.select().from(companies).where(eq(companies.id, companyId));
+  const company = await getCompany(transaction, companyId);
   // Every cursor is read to its end.
   await transaction.execute(sql`set local cursor_tuple_fraction = 1`);
-  yield `{"user":${JSON.stringify(user)},"company":${JSON.stringify(companySchema.parse(company))}`;
+  yield `{"user":${JSON.stringify(user)},"company":${JSON.stringify(company)}`;
 
   yield ',"projects":';
   yield* selectJsonArray(

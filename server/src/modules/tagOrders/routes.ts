@@ -30,6 +30,6 @@ export const registerTagOrderRoutes: RoutePlugin = (server, dependencies) => {
       },
     },
     async ({ actor, body }, reply) =>
-      reply.code(201).send(await createTagOrder(dependencies, actor, body)),
+      reply.status(201).send(await createTagOrder(dependencies, actor, body)),
   );
 };

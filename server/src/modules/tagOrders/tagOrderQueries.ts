@@ -3,9 +3,10 @@ import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { companies, users } from '../../database/schema/accounts';
 import { tagOrders } from '../../database/schema/tagOrders';
-import { ApiError } from '../../http/ApiError';
+import { requireFound } from '../../http/requireFound';
 
 export interface TagOrderDetails extends TagOrder {
+  companyId: string;
   batchId: string;
   companyName: string;
   requesterName: string;
@@ -43,6 +44,5 @@ export function listTagOrders(
 
 export async function getTagOrder(executor: QueryExecutor, id: string): Promise<TagOrderDetails> {
   const [order] = await listTagOrders(executor, { id });
-  if (!order) throw new ApiError('NOT_FOUND', `tag order ${id} does not exist`);
-  return order;
+  return requireFound(order, 'tag order', id);
 }

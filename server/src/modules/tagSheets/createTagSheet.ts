@@ -8,14 +8,14 @@ import type { Download } from '../downloads/sendDownload';
 import { renderTagSheet } from './renderTagSheet';
 
 /**
- * A linked tag is printed only when `code` names it: its duplicate among spare labels could be put
- * on another scaffold, which would then show the first scaffold's status.
+ * A linked tag is printed only when `code` names it: a copy among unassigned labels could be
+ * attached to another scaffold, which would then show the first scaffold's status.
  */
 export async function createTagSheet(
-  { database }: ServerDependencies,
+  { database }: Pick<ServerDependencies, 'database'>,
   companyId: string,
   query: TagSheetQuery,
-): Promise<Download> {
+): Promise<Download & { labelCount: number }> {
   const { batchId, code, paperSize } = query;
   const rows = await database
     .select({ code: tags.code, state: tags.state, companyName: companies.name })
@@ -44,5 +44,6 @@ export async function createTagSheet(
   return {
     ...getTagSheetMetadata(query),
     content: renderTagSheet({ companyName, codes, paperSize }),
+    labelCount: codes.length,
   };
 }
