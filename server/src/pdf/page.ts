@@ -1,6 +1,6 @@
+import { COLORS } from '../colors';
 import { drawBrandMark } from './drawBrandMark';
 import { drawLine } from './text';
-import { PDF_COLORS } from './theme';
 
 const HEADER_HEIGHT = 64;
 const PAGE_NUMBER_WIDTH = 70;
@@ -32,7 +32,7 @@ export function reserveHeight(document: PDFKit.PDFDocument, height: number): voi
 
 export function drawPageHeader(document: PDFKit.PDFDocument, title: string, caption: string): void {
   const { left, width } = getContentBox(document);
-  const { navy, yellow, white } = PDF_COLORS;
+  const { navy, yellow, white } = COLORS;
   document.rect(0, 0, document.page.width, HEADER_HEIGHT).fill(navy);
   document.rect(0, HEADER_HEIGHT, document.page.width, 2.5).fill(yellow);
   drawBrandMark(document, { x: left, y: 20, size: 28, tileColor: yellow, strokeColor: navy });
@@ -49,7 +49,7 @@ export function drawPageHeader(document: PDFKit.PDFDocument, title: string, capt
   );
   drawLine(
     document,
-    { text: caption, color: PDF_COLORS.divider },
+    { text: caption, color: COLORS.divider },
     { ...titleBox, y: 37, fontSize: 9.5 },
   );
 }
@@ -61,7 +61,7 @@ export function drawPageFooter(
 ): void {
   const { left, bottom, width } = getContentBox(document);
   const box = { x: left, y: bottom + 18, fontSize: 8 };
-  const color = PDF_COLORS.secondaryText;
+  const color = COLORS.secondaryText;
   drawLine(document, { text: caption, color }, { ...box, width: width - PAGE_NUMBER_WIDTH });
   drawLine(document, { text: pageLabel, color }, { ...box, width, align: 'right' });
 }

@@ -1,6 +1,6 @@
+import { COLORS } from '../colors';
 import { getContentBox, reserveHeight } from './page';
 import type { StyledText } from './text';
-import { PDF_COLORS } from './theme';
 import { drawWrappedLine, wrapText } from './wrapText';
 
 export const CELL_PADDING = 6;
@@ -60,7 +60,7 @@ export function drawRow(document: PDFKit.PDFDocument, row: Row, backgroundColor?
       x += width;
     }
     document.y = top + height;
-    document.rect(box.left, document.y - 0.5, box.width, 0.5).fill(PDF_COLORS.divider);
+    document.rect(box.left, document.y - 0.5, box.width, 0.5).fill(COLORS.divider);
     startIndex = endIndex;
   }
 }

@@ -1,4 +1,5 @@
-import { FONT_PATHS, PDF_COLORS } from './theme';
+import { COLORS } from '../colors';
+import { FONT_PATHS } from './fonts';
 
 export interface StyledText {
   text: string;
@@ -8,7 +9,7 @@ export interface StyledText {
 
 export function applyTextStyle(
   document: PDFKit.PDFDocument,
-  { isBold, color = PDF_COLORS.text }: Omit<StyledText, 'text'>,
+  { isBold, color = COLORS.text }: Omit<StyledText, 'text'>,
   fontSize: number,
 ): PDFKit.PDFDocument {
   return selectFont(document, isBold, fontSize).fillColor(color);

@@ -1,14 +1,14 @@
 import type { InspectionResult } from '@putlog/domain';
+import { COLORS } from '../../colors';
 import { getContentBox, reserveHeight } from '../../pdf/page';
 import { CELL_PADDING } from '../../pdf/table';
 import { applyTextStyle, collapseWhiteSpace, drawLine, type StyledText } from '../../pdf/text';
-import { PDF_COLORS } from '../../pdf/theme';
 import { NOT_RECORDED_LABEL } from './wording';
 
 const SECTION_HEADING_HEIGHT = 34;
 
 export function createSecondaryText(text: string): StyledText {
-  return { text, color: PDF_COLORS.secondaryText };
+  return { text, color: COLORS.secondaryText };
 }
 
 export function createFieldText(text: string | null): StyledText {
@@ -17,8 +17,8 @@ export function createFieldText(text: string | null): StyledText {
 
 export function getResultColors(result: InspectionResult): { color: string; tint: string } {
   return result === 'safe'
-    ? { color: PDF_COLORS.success, tint: PDF_COLORS.successTint }
-    : { color: PDF_COLORS.danger, tint: PDF_COLORS.dangerTint };
+    ? { color: COLORS.success, tint: COLORS.successTint }
+    : { color: COLORS.danger, tint: COLORS.dangerTint };
 }
 
 export function drawTitle(document: PDFKit.PDFDocument, title: string): void {
@@ -40,8 +40,8 @@ export function drawSectionHeading(
   document.y += SECTION_HEADING_HEIGHT;
   drawLine(
     document,
-    { text: heading, isBold: true, color: PDF_COLORS.blue },
+    { text: heading, isBold: true, color: COLORS.blue },
     { x: left + CELL_PADDING, y: document.y - 19, width, fontSize: 11 },
   );
-  document.rect(left, document.y - 1, width, 1).fill(PDF_COLORS.navy);
+  document.rect(left, document.y - 1, width, 1).fill(COLORS.navy);
 }

@@ -1,8 +1,8 @@
 import { type Checklist, CHECKLIST_ITEMS, CHECKLIST_LABELS } from '@putlog/domain';
+import { COLORS } from '../../colors';
 import { getContentBox } from '../../pdf/page';
 import { CELL_PADDING } from '../../pdf/table';
 import { drawLine } from '../../pdf/text';
-import { PDF_COLORS } from '../../pdf/theme';
 import { drawSectionHeading } from './documentParts';
 import { drawIcon } from './drawIcon';
 import { formatTickState } from './wording';
@@ -19,7 +19,7 @@ export function drawChecklist(document: PDFKit.PDFDocument, checklist: Checklist
     const isTicked = checklist[item];
     const x = left + CELL_PADDING + (index % COLUMN_COUNT) * columnWidth;
     const y = document.y + 8 + Math.floor(index / COLUMN_COUNT) * ROW_HEIGHT;
-    const color = isTicked ? PDF_COLORS.navy : PDF_COLORS.danger;
+    const color = isTicked ? COLORS.navy : COLORS.danger;
     drawIcon(document, isTicked ? 'tick' : 'dash', { x, y, size: 13, color });
     drawLine(
       document,

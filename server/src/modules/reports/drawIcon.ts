@@ -1,4 +1,4 @@
-import { PDF_COLORS } from '../../pdf/theme';
+import { COLORS } from '../../colors';
 
 const VIEW_BOX_SIZE = 24;
 const ICON_PATHS = {
@@ -26,6 +26,6 @@ export function drawIcon(
     .lineCap('round')
     .lineJoin('round')
     .path(ICON_PATHS[name])
-    .stroke(PDF_COLORS.white)
+    .stroke(COLORS.white)
     .restore();
 }

@@ -1,8 +1,8 @@
 import { formatCount } from '@putlog/domain';
+import { COLORS } from '../../colors';
 import { getContentBox, reserveHeight } from '../../pdf/page';
 import { CELL_PADDING } from '../../pdf/table';
 import { drawLine, type StyledText } from '../../pdf/text';
-import { PDF_COLORS } from '../../pdf/theme';
 import { createFieldText, createSecondaryText, drawSectionHeading } from './documentParts';
 
 const COLUMN_COUNT = 2;
@@ -55,7 +55,7 @@ export function drawPhotos(
     const y = document.y - ROW_HEIGHT + PHOTO_GAP;
     document
       .rect(x, y, frameWidth, FRAME_HEIGHT)
-      .fill(PDF_COLORS.panel)
+      .fill(COLORS.panel)
       .image(jpeg, x, y, { fit: [frameWidth, FRAME_HEIGHT], align: 'center', valign: 'center' });
     drawLine(document, createSecondaryText(`Photo ${photoIndex + 1} of ${declaredCount}`), {
       x,

@@ -7,10 +7,10 @@ import {
   joinPhrases,
   STATUS_LABELS,
 } from '@putlog/domain';
+import { COLORS } from '../../colors';
 import { drawPageFooter, drawPageHeader, PAGE_MARGINS } from '../../pdf/page';
 import { streamPdf } from '../../pdf/streamPdf';
 import { drawRow, layOutRow, type TableLayout } from '../../pdf/table';
-import { PDF_COLORS } from '../../pdf/theme';
 import type { DownloadScope } from '../downloads/getDownloadScope';
 import { createFieldText, createSecondaryText, drawTitle } from './documentParts';
 import type { InspectionRecord } from './inspectionRecords';
@@ -38,15 +38,15 @@ function drawSummary(document: PDFKit.PDFDocument, scope: DownloadScope, created
     Period: `${formatPeriod(scope.range)}\nTimes are in ${timeZone}`,
     Produced: formatDocumentTime(createdAt, timeZone),
   }).map(([label, value]) => [{ text: label, isBold: true }, createFieldText(value)]);
-  drawRow(document, layOutRow(document, SUMMARY_TABLE, cells), PDF_COLORS.panel);
+  drawRow(document, layOutRow(document, SUMMARY_TABLE, cells), COLORS.panel);
   document.y += 12;
 }
 
 function drawColumnHeadings(document: PDFKit.PDFDocument): void {
   const cells = REGISTER_PDF_COLUMNS.map(({ heading }) => [
-    { text: heading, isBold: true, color: PDF_COLORS.white },
+    { text: heading, isBold: true, color: COLORS.white },
   ]);
-  drawRow(document, layOutRow(document, INSPECTION_TABLE, cells), PDF_COLORS.navy);
+  drawRow(document, layOutRow(document, INSPECTION_TABLE, cells), COLORS.navy);
 }
 
 /** Returns a PDF with one row per inspection. It holds only the current page in memory. */
@@ -77,7 +77,7 @@ export function renderRegisterPdf(
     let inspectionCount = 0;
     for await (const record of records) {
       const cells = REGISTER_PDF_COLUMNS.map(({ createCell }) => createCell(record, timeZone));
-      const backgroundColor = isUseProhibited(record.result) ? PDF_COLORS.dangerTint : undefined;
+      const backgroundColor = isUseProhibited(record.result) ? COLORS.dangerTint : undefined;
       drawRow(document, layOutRow(document, INSPECTION_TABLE, cells), backgroundColor);
       countByResult[record.result] += 1;
       inspectionCount += 1;
@@ -89,6 +89,6 @@ export function renderRegisterPdf(
     );
     const text = `End of register. ${formatCount(inspectionCount, 'inspection')}: ${resultCounts.join(', ')}.`;
     const totals = [{ text, isBold: true }, createSecondaryText(CURRENT_STATUS_NOTICE)];
-    drawRow(document, layOutRow(document, TOTALS_TABLE, [totals]), PDF_COLORS.panel);
+    drawRow(document, layOutRow(document, TOTALS_TABLE, [totals]), COLORS.panel);
   });
 }

@@ -1,8 +1,9 @@
 import { formatTagCode, getTagPayload } from '@putlog/domain';
 import QRCode from 'qrcode';
+import { COLORS } from '../../colors';
 import { drawBrandMark } from '../../pdf/drawBrandMark';
+import { FONT_PATHS } from '../../pdf/fonts';
 import { collapseWhiteSpace } from '../../pdf/text';
-import { FONT_PATHS, PDF_COLORS } from '../../pdf/theme';
 
 const QUIET_ZONE_MODULE_COUNT = 4;
 
@@ -23,7 +24,7 @@ function drawQrCode(document: PDFKit.PDFDocument, payload: string): void {
     if (isDark) document.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
   });
   // One fill for all modules leaves no anti-aliased seam between neighbours.
-  document.fill(PDF_COLORS.black).restore();
+  document.fill(COLORS.black).restore();
 }
 
 /** Draws one label's artwork at the origin of a coordinate system in millimetres. */
@@ -35,8 +36,8 @@ export function drawLabel(document: PDFKit.PDFDocument, code: string, companyNam
     x,
     y: 7.2,
     size: 8,
-    tileColor: PDF_COLORS.black,
-    strokeColor: PDF_COLORS.white,
+    tileColor: COLORS.black,
+    strokeColor: COLORS.white,
   });
   document
     .font(FONT_PATHS.monospace, 5.9)
