@@ -78,11 +78,11 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   const { data, error } = configSchema.safeParse(variables);
   if (data) return data;
 
-  const problems = error.issues.map(({ path, code, message }) => {
+  const issueLines = error.issues.map(({ path, code, message }) => {
     const name = String(path[0]);
     return `  ${name} ${name in variables || code === 'custom' ? message : 'is required'}`;
   });
-  throw new Error(['Invalid settings (see .env.example):', ...problems].join('\n'));
+  throw new Error(['Invalid settings (see .env.example):', ...issueLines].join('\n'));
 }
 
 /** Reads the process environment, over the working directory's .env file if there is one. */

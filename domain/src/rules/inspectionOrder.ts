@@ -40,7 +40,7 @@ export function summarizeInspection(
 }
 
 /**
- * Returns `scaffold` as it stands after `inspection`, or the same object when the inspection
+ * Returns `scaffold` with `inspection` applied, or the same object when the inspection
  * changes nothing. The result is independent of the order of application.
  */
 export function applyInspection<

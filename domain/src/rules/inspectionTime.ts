@@ -23,7 +23,7 @@ export function getReportedTime(
 
 /**
  * Returns the time at which an inspection counts. When the true time is unknown, Safe takes the
- * earliest possible time and other results the latest, so that doubt never yields Safe.
+ * earliest possible time and other results the latest, so that a clock error never yields Safe.
  */
 export function resolveInspectionTime(
   request: ReportedTime & Pick<InspectionRequest, 'result' | 'sentAt'>,

@@ -5,7 +5,7 @@ import { isValidTimeZone } from '../rules/time';
 import { formatNumber } from '../wording/quantity';
 
 const MAX_EMAIL_LENGTH = 254;
-/** With the `u` flag, this matches only half of a pair, such as an emoji that was cut in two. */
+/** With the `u` flag, this matches only an unpaired surrogate, as in a truncated emoji. */
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
 /** Trimmed NFC text. PostgreSQL cannot store NUL, so that is a field error. */

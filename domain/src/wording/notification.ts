@@ -1,5 +1,6 @@
 import type { NotificationKind, ScaffoldNotification } from '../schemas/notification';
 import { DO_NOT_USE_LABEL } from './labels';
+import { joinPhrases } from './phrases';
 import { formatCount } from './quantity';
 import { formatDateTime, type TimeContext } from './time';
 
@@ -61,7 +62,7 @@ export function describeNotification(
     tone,
     title: `${scaffoldRef} ${singularPredicate}`,
     detail,
-    body: `${projectName} · ${detail}`,
+    body: joinPhrases([projectName, detail]),
   };
 }
 

@@ -16,7 +16,7 @@ async function flushDirectory(directory: string): Promise<void> {
 
 /**
  * Keys each file by the SHA-256 of its content, so that repeated and concurrent uploads write
- * the same file. A file gets its name only after it has been flushed to disk.
+ * the same file. A temporary file is renamed only after it has been flushed to disk.
  */
 export function createFileSystemPhotoStorage(rootDirectory: string): PhotoStorage {
   const getFilePath = (key: string): string =>

@@ -1,6 +1,6 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorCode, type ErrorResponse } from '@putlog/domain';
 
-/** A refusal with a code from the error catalogue. `message` is for developers, not users. */
+/** An error response with a code from the error catalogue. `message` is for developers, not users. */
 export class ApiError extends Error {
   readonly statusCode: number;
 

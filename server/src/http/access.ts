@@ -9,7 +9,7 @@ import { ApiError } from './ApiError';
 const ACCESS_TOKEN_LIFETIME = '15m';
 const BEARER_PREFIX_PATTERN = /^Bearer /i;
 
-/** The signed-in user, as the database has them at the start of the request. */
+/** The signed-in user, as read from the database at the start of the request. */
 export interface Actor {
   userId: string;
   companyId: string;
@@ -48,8 +48,9 @@ export function assertUserActive({ id, active }: { id: string; active: boolean }
 }
 
 export function assertWriteAccess({ companyId, hasWriteAccess }: Actor): void {
-  if (!hasWriteAccess)
+  if (!hasWriteAccess) {
     throw new ApiError('SUBSCRIPTION_REQUIRED', `company ${companyId} is read-only`);
+  }
 }
 
 function verifyAccessToken({ server, headers }: FastifyRequest): AccessTokenClaims {

@@ -1,6 +1,6 @@
 import { ApiError } from './ApiError';
 
-/** The refusal that each PostgreSQL constraint stands for. Any other violation is a defect. */
+/** Maps PostgreSQL constraint names to API errors. Any other violation is an internal error. */
 const API_ERROR_ARGUMENTS_BY_CONSTRAINT: Record<string, ConstructorParameters<typeof ApiError>> = {
   users_email_unique: [
     'EMAIL_ALREADY_REGISTERED',

@@ -40,7 +40,7 @@ export function layOutRow(document: PDFKit.PDFDocument, layout: TableLayout, cel
   return { layout, columns, lineCount, minimumHeight };
 }
 
-/** Draws `row` at the current position. Unlike PDFKit's tables, a tall row continues overleaf. */
+/** Draws `row` at `document.y`. Unlike in PDFKit's tables, a tall row continues on the next page. */
 export function drawRow(document: PDFKit.PDFDocument, row: Row, backgroundColor?: string): void {
   const { fontSize, lineHeight } = row.layout;
   const box = getContentBox(document);

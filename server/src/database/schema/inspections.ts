@@ -59,7 +59,7 @@ export const inspections = pgTable(
     lng: doublePrecision(),
     /** The declared photos, in order. Each has a row in `photos` once it has arrived. */
     photoIds: uuid().array().notNull(),
-    /** SHA-256 of the request's fields, which tells a repeat from a conflicting id. */
+    /** SHA-256 of the request's fields, which distinguishes a retry from a conflicting id. */
     requestHash: text().notNull(),
     ...reportFactColumns,
   },

@@ -3,12 +3,12 @@ import { MINUTE_MS } from '@putlog/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../http/ApiError';
 
-/** For each route and network address. High enough for a whole crew behind one router. */
-export const ADDRESS_RATE_LIMIT: RateLimitOptions = { max: 300, timeWindow: 5 * MINUTE_MS };
+/** Per route and IP address. High enough for many users behind one NAT gateway. */
+export const IP_RATE_LIMIT: RateLimitOptions = { max: 300, timeWindow: 5 * MINUTE_MS };
 
 const ACCOUNT_RATE_LIMIT = { max: 10, timeWindow: 15 * MINUTE_MS };
 
-/** Includes the network address, so that a stranger cannot lock the account's owner out. */
+/** Includes the IP address, so that requests from another address cannot lock the account. */
 function getAccountKey({ ip, body, actor }: FastifyRequest): string {
   const { email = actor.userId } = body as { email?: string };
   return `${normalizeIP(ip)} ${email}`;

@@ -6,7 +6,7 @@ import {
   signUpRequestSchema,
 } from '@putlog/domain';
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { ADDRESS_RATE_LIMIT, createAccountRateLimiter } from './rateLimits';
+import { createAccountRateLimiter, IP_RATE_LIMIT } from './rateLimits';
 import { clearSessionCookie, createSessionResponse, readRefreshToken } from './sessionTransport';
 import { deleteSession, refreshSession } from './sessions';
 import { signIn } from './signIn';
@@ -18,7 +18,7 @@ export const registerAuthRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/auth/signup',
     {
-      config: { access: 'public', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'public', rateLimit: IP_RATE_LIMIT },
       schema: { body: signUpRequestSchema, response: { 201: sessionResponseSchema } },
       preHandler: createAccountRateLimiter(server).countAttempt,
     },
@@ -30,7 +30,7 @@ export const registerAuthRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/auth/login',
     {
-      config: { access: 'public', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'public', rateLimit: IP_RATE_LIMIT },
       schema: { body: signInRequestSchema, response: { 200: sessionResponseSchema } },
       preHandler: signInLimiter.countAttempt,
     },

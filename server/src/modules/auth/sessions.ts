@@ -37,8 +37,8 @@ export async function createSession(executor: QueryExecutor, user: User): Promis
 }
 
 /**
- * Restarts the idle timeout. The token does not rotate, because a rotation response that is lost
- * on a weak signal would sign the user out.
+ * Restarts the idle timeout. The token does not rotate, because a lost rotation response
+ * would sign the user out.
  */
 export async function refreshSession(
   executor: QueryExecutor,

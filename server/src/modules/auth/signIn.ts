@@ -8,7 +8,7 @@ import { ApiError } from '../../http/ApiError';
 import { USER_COLUMNS } from '../users/columns';
 import { createSession, type Session } from './sessions';
 
-function refuseCredentials(): never {
+function throwInvalidCredentials(): never {
   throw new ApiError('CREDENTIALS_INVALID', 'email and password match no user');
 }
 
@@ -21,11 +21,11 @@ export async function signIn(
     .from(users)
     .where(eq(users.email, email));
   if (!credentials) {
-    // An unknown address takes as long to refuse as a wrong password.
+    // Equalises the response time of an unknown `email` and an incorrect `password`.
     await hash(password);
-    refuseCredentials();
+    throwInvalidCredentials();
   }
-  if (!(await verify(credentials.passwordHash, password))) refuseCredentials();
+  if (!(await verify(credentials.passwordHash, password))) throwInvalidCredentials();
 
   return runInTransaction(database, async (transaction) => {
     // The lock keeps this session from outliving a concurrent password change or deactivation.
@@ -34,6 +34,6 @@ export async function signIn(
       .from(users)
       .where(and(eq(users.email, email), eq(users.passwordHash, credentials.passwordHash)))
       .for('share');
-    return createSession(transaction, user ?? refuseCredentials());
+    return createSession(transaction, user ?? throwInvalidCredentials());
   });
 }

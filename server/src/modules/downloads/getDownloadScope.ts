@@ -17,7 +17,7 @@ interface DownloadTarget {
   id: string;
 }
 
-/** The inspections that a download covers, with the present names of their project and scaffold. */
+/** The inspections that a download covers, with the current names of their project and scaffold. */
 export interface DownloadScope {
   companyName: string;
   timeZone: string;

@@ -15,7 +15,7 @@ const scaffoldId = sql.placeholder('scaffoldId');
  * Every entry of one scaffold. An expiry is derived wherever a due time precedes the next
  * inspection, the dismantling and `now`. `sortKey` orders entries of the same millisecond.
  */
-const timeline = sql`
+const timelineSql = sql`
   with inspection as (
     select id, inspected_at, result, next_due_at,
       lead(inspected_at) over (order by inspected_at, result, id) as superseded_at
@@ -39,7 +39,7 @@ const timeline = sql`
   from inspection
   where next_due_at < least(superseded_at, scaffolds.dismantled_at, ${sql.placeholder('now')})`;
 
-const page = sql`
+const pageSql = sql`
   select * from timeline
   where ${sql.placeholder('filter')} in ('all', category)
     and ("occurredAt", "sortKey" collate "C")
@@ -47,7 +47,7 @@ const page = sql`
   order by "occurredAt" desc, "sortKey" collate "C" desc
   limit ${sql.placeholder('limit')}`;
 
-const counts = sql`
+const countsSql = sql`
   select json_build_object(
     'all', count(*),
     'inspections', count(*) filter (where category = 'inspections'),
@@ -60,8 +60,8 @@ export const getTimelineQuery = defineQuery((executor) =>
     .select({ entries: sql<TimelineEntry[]>`entries`, counts: sql<HistoryPage['counts']>`counts` })
     .from(
       sql`scaffolds, lateral (
-        with timeline as (${timeline})
-        select to_json(array(select page from (${page}) as page)) as entries, (${counts}) as counts
+        with timeline as (${timelineSql})
+        select to_json(array(select page from (${pageSql}) as page)) as entries, (${countsSql}) as counts
       ) as history`,
     )
     .where(sql`scaffolds.company_id = ${companyId} and scaffolds.id = ${scaffoldId}`)

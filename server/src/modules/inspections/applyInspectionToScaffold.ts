@@ -16,7 +16,7 @@ const getUpdateQuery = defineQuery((executor) => {
 });
 
 /**
- * Returns the locked `scaffold` as it stands after `inspection`. The stored status is the result
+ * Returns the locked `scaffold` with `inspection` applied. The stored status is the result
  * even when that is past due: the hourly job stores `expired` when it sends the notification.
  */
 export async function applyInspectionToScaffold(

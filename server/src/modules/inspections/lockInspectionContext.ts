@@ -53,7 +53,7 @@ const getContextQuery = defineQuery((executor) =>
     .prepare('lock_inspection_context'),
 );
 
-/** Locks the scaffold and reads, in the same round trip, all else that an inspection stores. */
+/** Locks the scaffold and reads, in the same round trip, the other values that an inspection stores. */
 export async function lockInspectionContext(
   transaction: Transaction,
   { companyId, userId }: Actor,

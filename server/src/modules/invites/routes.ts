@@ -9,7 +9,7 @@ import {
   sessionResponseSchema,
 } from '@putlog/domain';
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { ADDRESS_RATE_LIMIT, createAccountRateLimiter } from '../auth/rateLimits';
+import { createAccountRateLimiter, IP_RATE_LIMIT } from '../auth/rateLimits';
 import { createSessionResponse } from '../auth/sessionTransport';
 import { acceptInvite } from './acceptInvite';
 import { createInvite } from './createInvite';
@@ -27,7 +27,7 @@ export const registerInviteRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/invites',
     {
-      config: { access: 'manager', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'manager', rateLimit: IP_RATE_LIMIT },
       schema: { body: createInviteRequestSchema, response: { 201: inviteSchema } },
       preHandler: createAccountRateLimiter(server).countAttempt,
     },
@@ -60,7 +60,7 @@ export const registerInviteRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/auth/invite/accept',
     {
-      config: { access: 'public', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'public', rateLimit: IP_RATE_LIMIT },
       schema: { body: acceptInviteRequestSchema, response: { 201: sessionResponseSchema } },
     },
     async ({ body }, reply) =>

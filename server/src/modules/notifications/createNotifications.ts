@@ -12,7 +12,7 @@ export interface NotificationDelivery {
 
 /**
  * Stores the rows `(user_id, scaffold_id, kind, due_at)` of the query `candidates` that do not
- * exist yet, and enqueues one email per user for them. A kind that the user has switched off is
+ * exist yet, and enqueues one email per user for them. A kind that the user has disabled is
  * stored as read: it is listed, and causes no badge, email or device notification.
  */
 export async function createNotifications(

@@ -8,7 +8,7 @@ import {
   sessionResponseSchema,
 } from '@putlog/domain';
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { ADDRESS_RATE_LIMIT, createAccountRateLimiter } from '../auth/rateLimits';
+import { createAccountRateLimiter, IP_RATE_LIMIT } from '../auth/rateLimits';
 import { createSessionResponse } from '../auth/sessionTransport';
 import { changePassword } from './changePassword';
 import { getUsablePasswordReset } from './getUsablePasswordReset';
@@ -19,7 +19,7 @@ export const registerPasswordRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/auth/password/forgot',
     {
-      config: { access: 'public', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'public', rateLimit: IP_RATE_LIMIT },
       schema: {
         body: forgotPasswordRequestSchema,
         response: { 200: forgotPasswordResponseSchema },
@@ -41,7 +41,7 @@ export const registerPasswordRoutes: RoutePlugin = (server, dependencies) => {
   server.post(
     '/auth/password/reset',
     {
-      config: { access: 'public', rateLimit: ADDRESS_RATE_LIMIT },
+      config: { access: 'public', rateLimit: IP_RATE_LIMIT },
       schema: { body: resetPasswordRequestSchema, response: { 200: sessionResponseSchema } },
     },
     async ({ body }, reply) =>

@@ -3,7 +3,7 @@ import { HOUR_MS, toTimestamp } from '@putlog/domain';
 import * as z from 'zod';
 import { ApiError } from '../../http/ApiError';
 
-/** A URL stays the same within one window, so that clients cache it, and lasts one more. */
+/** A URL is constant within a window, so that clients cache it, and expires after the next one. */
 const SIGNING_WINDOW_MS = 12 * HOUR_MS;
 
 export const photoSignatureSchema = z.object({

@@ -6,7 +6,7 @@ import { photoSignatureSchema, verifyPhotoSignature } from './photoUrls';
 import { readPhotoUpload } from './readPhotoUpload';
 import { storePhoto } from './storePhoto';
 
-/** Outlasts the signature, so that history cached for offline use keeps its pictures. */
+/** `max-age` exceeds the signature's lifetime, so that cached history shows its photos offline. */
 const PHOTO_CACHE_CONTROL = 'private, max-age=604800, immutable';
 
 export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => {
@@ -19,7 +19,7 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
     {
       config: { access: 'member', isAllowedWhileReadOnly: true },
       schema: {
-        summary: 'Uploads one declared photo as the multipart fields id, takenAt and file',
+        summary: 'Upload one declared photo as the multipart fields id, takenAt and file',
         consumes: ['multipart/form-data'],
         params: idParamsSchema,
         response: { 200: photoAcknowledgementSchema, 201: photoAcknowledgementSchema },

@@ -33,7 +33,10 @@ export async function storePhoto(
   if (storedPhotoId !== null) return { isCreated: false };
   const photoIndex = photoIds.indexOf(id);
   if (photoIndex === -1) {
-    throw new ApiError('PHOTO_NOT_DECLARED', `photoIds of inspection ${inspectionId} lacks ${id}`);
+    throw new ApiError(
+      'PHOTO_NOT_DECLARED',
+      `id must be one of the photoIds of inspection ${inspectionId}, received ${id}`,
+    );
   }
 
   const { image, thumbnail, width, height } = await normalizePhoto(content);

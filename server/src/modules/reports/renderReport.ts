@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { formatCoordinates } from '@putlog/domain';
+import { formatCoordinates, joinPhrases } from '@putlog/domain';
 import { drawPageFooter, drawPageHeader, PAGE_MARGINS } from '../../pdf/page';
 import { streamPdf } from '../../pdf/streamPdf';
 import { type Cell, drawRow, layOutRow, type TableLayout } from '../../pdf/table';
@@ -49,7 +49,7 @@ export function renderReport(
   photos: ReportPhoto[],
   timeZone: string,
 ): Readable {
-  const subject = `${record.scaffoldRef} · ${record.projectName}`;
+  const subject = joinPhrases([record.scaffoldRef, record.projectName]);
   const info = {
     Title: `${DOCUMENT_TITLE}: ${subject}`,
     Author: record.companyName,

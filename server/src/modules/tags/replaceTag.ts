@@ -10,7 +10,7 @@ import { applyEffectiveStatus, assertInService, lockScaffold } from '../scaffold
 import { appendScaffoldEvent } from '../scaffolds/scaffoldWrites';
 import { linkTag, lockTagForLinking, unlinkTag } from './tagLinks';
 
-/** Tells whether the scaffold's tag is `newTagCode` and directly followed `currentTagId`. */
+/** Returns whether the scaffold's tag is `newTagCode` and directly followed `currentTagId`. */
 async function isReplacementComplete(
   transaction: Transaction,
   scaffold: Scaffold,

@@ -11,7 +11,7 @@ type TagRow = typeof tags.$inferSelect;
 
 /**
  * Returns the unassigned tag with `code`. It is locked together with `replacedTagId`, in id
- * order, so that two scaffolds that each ask for the other's tag do not deadlock.
+ * order, so that two scaffolds that each request the other's tag do not deadlock.
  */
 export async function lockTagForLinking(
   transaction: Transaction,

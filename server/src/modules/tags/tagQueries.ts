@@ -37,7 +37,7 @@ const getLookupQuery = defineQuery((executor) =>
     .prepare('look_up_tag'),
 );
 
-/** A malformed code, an unknown one and another company's get the same answer. */
+/** Throws the same error whether `input` is malformed, unknown or another company's code. */
 export async function lookUpTag(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   { companyId }: Actor,
