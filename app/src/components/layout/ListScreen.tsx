@@ -12,7 +12,7 @@ import { useScreenLayout } from './useScreenLayout';
 const PHONE_VISIBLE_ROW_COUNT = 6;
 
 /** Small batches keep a keystroke or a filter change within one frame budget. */
-export const VIRTUALIZATION_PROPS = {
+const VIRTUALIZATION_PROPS = {
   initialNumToRender: PHONE_VISIBLE_ROW_COUNT,
   maxToRenderPerBatch: 3,
   windowSize: 3,

@@ -1,6 +1,9 @@
 import { acceptInviteRequestSchema, INVITE_VALIDITY_DAYS } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import {
+  NAME_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+} from '../../components/account/accountInputProps';
 import { LinkFormScreen } from '../../components/account/LinkFormScreen';
 import { type LinkRefusals, LinkStatusScreen } from '../../components/account/LinkStatusScreen';
 import { FormTextField } from '../../components/form/FormField';
@@ -66,10 +69,9 @@ export default function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'
       <FormTextField
         form={form}
         name="name"
-        label="Your name"
+
         hint="Shown on your inspection reports"
-        autoComplete="name"
-        autoCapitalize="words"
+        {...NAME_INPUT_PROPS}
       />
       <FormTextField form={form} name="password" label="Password" {...NEW_PASSWORD_INPUT_PROPS} />
       <SubmitButton form={form} label="Accept invite" />

@@ -1,6 +1,6 @@
 import { changePasswordRequestSchema } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { FormTextField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';

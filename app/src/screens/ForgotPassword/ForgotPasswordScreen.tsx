@@ -1,6 +1,6 @@
 import { forgotPasswordRequestSchema, PASSWORD_RESET_VALIDITY_MINUTES } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { EMAIL_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { EMAIL_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { formatSupportContact } from '../../components/account/formatSupportContact';
 import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';

@@ -1,5 +1,6 @@
 import { profileSchema, ROLE_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { NAME_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { FormTextField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -38,9 +39,8 @@ export default function ProfileScreen(): ReactNode {
         <FormTextField
           form={form}
           name="name"
-          label="Your name"
-          autoComplete="name"
-          autoCapitalize="words"
+
+          {...NAME_INPUT_PROPS}
         />
         <FormTextField
           form={form}

@@ -1,6 +1,6 @@
 import { PASSWORD_RESET_VALIDITY_MINUTES, resetPasswordRequestSchema } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { NEW_PASSWORD_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { LinkFormScreen } from '../../components/account/LinkFormScreen';
 import { type LinkRefusals, LinkStatusScreen } from '../../components/account/LinkStatusScreen';
 import { FormTextField } from '../../components/form/FormField';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
+import { LOOKUP_FAILURE_MESSAGES } from './lookupFailureMessages';
 import { UnassignedTagActions } from './UnassignedTagActions';
-import { LOOKUP_PROBLEMS } from './lookupProblems';
 import type { LookupState } from './useTagLookup';
 
 export function LookupSheet({
@@ -31,7 +31,7 @@ export function LookupSheet({
       </Sheet>
     );
   }
-  const { icon, tone, title, message } = LOOKUP_PROBLEMS[state.status];
+  const { icon, tone, title, message } = LOOKUP_FAILURE_MESSAGES[state.status];
   return (
     <Sheet isOpen icon={icon} tone={tone} title={title} onClose={onClose}>
       <Text>{message}</Text>

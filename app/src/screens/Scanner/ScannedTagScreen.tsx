@@ -13,8 +13,8 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { selectScaffold, selectTag, selectTimeContext, useAppSelector } from '../../store';
+import { LOOKUP_FAILURE_MESSAGES } from './lookupFailureMessages';
 import { UnassignedTagActions } from './UnassignedTagActions';
-import { LOOKUP_PROBLEMS } from './lookupProblems';
 
 /** A scanned tag that is on no scaffold: retired, or found to be unassigned by the recheck. */
 export default function ScannedTagScreen({ route }: ScreenProps<'ScannedTag'>): ReactNode {
@@ -34,7 +34,7 @@ export default function ScannedTagScreen({ route }: ScreenProps<'ScannedTag'>): 
       replace({ screen: 'ScaffoldDetail', params: { scaffoldId, tagCode } });
   }, [isFocused, isLinked, scaffoldId, tagCode, replace]);
 
-  if (!tag) return <MessageScreen screenTitle="Tag" {...LOOKUP_PROBLEMS.notRecognised} />;
+  if (!tag) return <MessageScreen screenTitle="Tag" {...LOOKUP_FAILURE_MESSAGES.notRecognised} />;
   if (isLinked) return null;
   return (
     <Screen

@@ -6,15 +6,15 @@ import type { Destination } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { lookUpTag, selectTag, useAppDispatch, useAppSelector } from '../../store';
 
-export type LookupProblem = 'notRecognised' | 'offline' | 'failed';
+export type LookupFailure = 'notRecognised' | 'offline' | 'failed';
 
 export type LookupState =
   | { status: 'idle' }
   | { status: 'busy' }
   | { status: 'unassigned'; tagCode: string }
-  | { status: LookupProblem };
+  | { status: LookupFailure };
 
-interface TagLookup {
+interface TagLookupControls {
   state: LookupState;
   openTag: (input: string) => Promise<void>;
   resetLookup: () => void;
@@ -28,7 +28,7 @@ function getTagDestination({ code: tagCode, state, scaffoldId }: Tag): Destinati
 }
 
 /** Opens the screen for a scanned or typed tag, or yields the outcome for the Scanner to show. */
-export function useTagLookup(): TagLookup {
+export function useTagLookup(): TagLookupControls {
   const dispatch = useAppDispatch();
   const { navigate } = useNavigate();
   const { haptics } = usePlatformServices();

@@ -1,7 +1,7 @@
 import { signInRequestSchema, TRIAL_DAYS } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EMAIL_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { EMAIL_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';

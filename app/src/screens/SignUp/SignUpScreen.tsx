@@ -2,8 +2,9 @@ import { signUpRequestSchema, TRIAL_DAYS } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import {
   EMAIL_INPUT_PROPS,
+  NAME_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
-} from '../../components/account/credentialInputProps';
+} from '../../components/account/accountInputProps';
 import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -27,9 +28,8 @@ export default function SignUpScreen(): ReactNode {
       <FormTextField
         form={form}
         name="name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
+
+        {...NAME_INPUT_PROPS}
       />
       <FormTextField
         form={form}

@@ -1,7 +1,7 @@
 import { createInviteRequestSchema, type Invite } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { EMAIL_INPUT_PROPS } from '../../components/account/credentialInputProps';
+import { EMAIL_INPUT_PROPS } from '../../components/account/accountInputProps';
 import { FormTextField } from '../../components/form/FormField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';

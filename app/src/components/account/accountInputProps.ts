@@ -1,5 +1,11 @@
 import { MIN_PASSWORD_LENGTH } from '@putlog/domain';
 
+export const NAME_INPUT_PROPS = {
+  label: 'Your name',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+} as const;
+
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
   autoComplete: 'email',

@@ -1,7 +1,7 @@
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
-import type { LookupProblem } from './useTagLookup';
+import type { LookupFailure } from './useTagLookup';
 
-export const LOOKUP_PROBLEMS: Record<LookupProblem, EmptyStateProps> = {
+export const LOOKUP_FAILURE_MESSAGES: Record<LookupFailure, EmptyStateProps> = {
   notRecognised: {
     icon: 'help-circle',
     tone: 'danger',
