@@ -3,7 +3,8 @@ import type { Database } from '../../database/connection';
 import { inspections, photos } from '../../database/schema/inspections';
 import { photoJoinCondition } from '../downloads/photoJoinCondition';
 
-const PAGE_SIZE = 200;
+/** Larger pages survive minor garbage collections while they are drawn, which raises peak memory. */
+const PAGE_SIZE = 50;
 
 /** An inspection with the facts stored on receipt, and the number of its photos that have arrived. */
 export type InspectionRecord = typeof inspections.$inferSelect & { receivedPhotoCount: number };
