@@ -1,4 +1,5 @@
-import { addAbortSignal, type Readable } from 'node:stream';
+import assert from 'node:assert/strict';
+import { addAbortSignal, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
 /** A central directory record without its file name: the fixed part and the timestamp field. */
@@ -29,7 +30,8 @@ export async function streamZip(
   entries: ZipEntry[],
 ): Promise<{ content: Readable; byteCount?: number }> {
   const zipFile = new ZipFile();
-  const content = zipFile.outputStream as Readable;
+  const content = zipFile.outputStream;
+  assert(content instanceof Readable);
   const closeController = new AbortController();
   const destroyContent = (error: unknown): void => void content.destroy(error as Error);
   content.on('close', () => closeController.abort());
