@@ -89,7 +89,7 @@ it('loses nothing acknowledged and leaves no row without its file when killed du
   const queue = await createUploadQueue(server, 12);
   const acknowledgedIds = new Set();
 
-  // The first kill falls among the inspections, and the second among the photos.
+  // The first SIGKILL interrupts the inspection uploads, and the second the photo uploads.
   for (const killThreshold of [4, 18]) {
     await uploadQueue(server, queue, (id) => {
       if (acknowledgedIds.add(id).size >= killThreshold) server.stop('SIGKILL');
@@ -115,7 +115,7 @@ it('returns every inspection and photo from a backup restored into an empty data
     path.join(backupDirectory, name),
   );
 
-  // The database goes first: every row in the dump then has its files in the later copy.
+  // The database is dumped first, so that the later copy contains the files of every row.
   await runCommand('pg_dump', ['--format=custom', `--file=${dumpPath}`, source.DATABASE_URL]);
   await cp(source.PHOTO_DIRECTORY, photoBackupDirectory, { recursive: true });
 

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, toTimestamp } from '@putlog/domain';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { DEMO_CREDENTIALS } from '../../dev/demo/logins';
 import { signUpCompany } from '../test/accounts';
 import { createApiClient } from '../test/apiClient';
 import { forceRace } from '../test/races';
@@ -142,7 +143,6 @@ it.each(['main.js', 'cli.js'])('bundles no fake or demo login into %s', async (f
   const bundle = await readFile(path.join(SERVER_BUILD_DIRECTORY, fileName), 'utf8');
 
   expect(bundle).toContain('// ../domain/src/');
-  expect(bundle).not.toMatch(
-    /\.\.\/dev\/|@putlog\/dev|createFake|(manager|inspector)@example\.com/,
-  );
+  expect(bundle).not.toMatch(/\.\.\/dev\/|@putlog\/dev|createFake/);
+  expect(DEMO_CREDENTIALS.filter((credential) => bundle.includes(credential))).toEqual([]);
 });

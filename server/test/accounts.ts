@@ -29,18 +29,30 @@ export async function signUpCompany({ url }, fields = {}) {
   return createAccount(url, response);
 }
 
+export function lookUpInvite({ url }, { inviteUrl }) {
+  return createApiClient(url).post('/auth/invite/lookup', { token: getLinkToken(inviteUrl) });
+}
+
+export function acceptInvite({ url }, { inviteUrl }, name = 'Test Inspector') {
+  const request = { token: getLinkToken(inviteUrl), name, password: TEST_PASSWORD };
+  return createApiClient(url).post('/auth/invite/accept', request);
+}
+
 /** Invites a member to the company of `manager`, accepts the invite and returns the member. */
 export async function addMember(
   { url },
   manager,
-  { role = 'inspector', name = 'Test Inspector', email = createEmailAddress() } = {},
+  { role = 'inspector', name, email = createEmailAddress() } = {},
 ) {
   const invite = await manager.post('/invites', { email, role });
   assert.equal(invite.status, 201, JSON.stringify(invite.body));
-  const response = await createApiClient(url).post('/auth/invite/accept', {
-    token: getLinkToken(invite.body.inviteUrl),
-    name,
-    password: TEST_PASSWORD,
-  });
-  return createAccount(url, response);
+  return createAccount(url, await acceptInvite({ url }, invite.body, name));
+}
+
+export function signIn({ url }, email, password = TEST_PASSWORD, headers = {}) {
+  return createApiClient(url).post('/auth/login', { email, password }, headers);
+}
+
+export function refreshSession({ url }, { refreshToken }) {
+  return createApiClient(url).post('/auth/refresh', { refreshToken });
 }

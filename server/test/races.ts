@@ -33,3 +33,23 @@ export async function forceRace({ databaseUrl }, { table, id }, sendRequests) {
     await client.end();
   }
 }
+
+/** Releases the lock of `lockedRow` once every request that `sendRequests` returns is blocked. */
+export function raceRequests(server, lockedRow, sendRequests) {
+  return forceRace(server, lockedRow, async (waitUntilBlocked) => {
+    const requests = sendRequests();
+    await waitUntilBlocked(requests.length);
+    return requests;
+  });
+}
+
+/** Queues two requests for the lock of `lockedRow`, so that they acquire it in the given order. */
+export function raceRequestsInOrder(server, lockedRow, sendFirstRequest, sendSecondRequest) {
+  return forceRace(server, lockedRow, async (waitUntilBlocked) => {
+    const firstRequest = sendFirstRequest();
+    await waitUntilBlocked(1);
+    const secondRequest = sendSecondRequest();
+    await waitUntilBlocked(2);
+    return [firstRequest, secondRequest];
+  });
+}

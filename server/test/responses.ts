@@ -1,4 +1,4 @@
-/** Returns the status and, for a refusal, its code: `201` or `409 TAG_RETIRED`. */
+/** Returns the status and, for an error, its code: `201` or `409 TAG_RETIRED`. */
 export function getOutcome({ status, body }) {
   return [status, body.error?.code].filter(Boolean).join(' ');
 }

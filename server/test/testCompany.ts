@@ -12,7 +12,7 @@ export async function setSubscriptionState({ database }, { user }, subState) {
 }
 
 /**
- * Runs a server with one subscribed company for the enclosing suite. Its clock stands still at
+ * Runs a server with one subscribed company for the enclosing suite. Its clock is frozen at
  * START_TIME when each test begins, and `server.clock.setTime` moves it.
  */
 export function setUpTestCompany() {

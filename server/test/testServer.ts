@@ -13,6 +13,10 @@ import { createLogger } from '../src/logger';
 import { createApiClient } from './apiClient';
 import { createTemporaryDatabase } from './temporaryDatabase';
 
+export function createWebhookSecret() {
+  return `whsec_${randomBytes(32).toString('base64')}`;
+}
+
 /**
  * Starts a server on an ephemeral port, with its own database and photo directory. `overrides`
  * replace dependencies, and `configureServer` receives the Fastify instance before it listens.
@@ -33,7 +37,7 @@ export async function startTestServer({ settings, configureServer, ...overrides 
       publicUrl: 'http://putlog.example.com',
       jwtSecret: randomBytes(32).toString('hex'),
       supportEmail: 'support@example.com',
-      billingWebhookSecret: `whsec_${randomBytes(32).toString('base64')}`,
+      billingWebhookSecret: createWebhookSecret(),
       ...settings,
     },
   };

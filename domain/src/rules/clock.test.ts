@@ -16,8 +16,8 @@ it('follows server time when the device clock is wrong by a constant', () => {
 it.each([
   [5 * MINUTE_MS, false],
   [5 * MINUTE_MS + 1, true],
-])('after a fall of %i ms, sets isClockUnreliable to %s', (fallMs, isClockUnreliable) => {
-  expect(advanceClock(synchronizeClock(NOW, NOW), NOW - fallMs)).toMatchObject({
+])('after a backward jump of %i ms, sets isClockUnreliable to %s', (jumpMs, isClockUnreliable) => {
+  expect(advanceClock(synchronizeClock(NOW, NOW), NOW - jumpMs)).toMatchObject({
     now: NOW,
     isClockUnreliable,
   });

@@ -54,7 +54,7 @@ describe('resolveInspectionTime', () => {
       NOW,
       true,
     ],
-  ])('%s', (_name, { inspectedAt = NOW, ...fields }, expectedTime, isTimeAdjusted) => {
+  ])('%s', (_description, { inspectedAt = NOW, ...fields }, expectedTime, isTimeAdjusted) => {
     const request = {
       result: 'safe',
       inspectedAt: toTimestamp(inspectedAt),

@@ -13,7 +13,7 @@ const INSPECTION = {
 };
 const REPLACEMENT = { scaffoldId: ID, currentTagId: ID, newTagCode: '7KQ2M9XD4T' };
 
-describe('input as people type it', () => {
+describe('input normalisation', () => {
   it.each([
     ['emailSchema', ' Name@Example.COM ', 'name@example.com'],
     ['tagCodeSchema', ' 7kq2m-9xd4t ', '7KQ2M9XD4T'],

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY_MS, getWriteAccess } from '@putlog/domain';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import { addMember, getLinkToken, signUpCompany } from '../../test/accounts';
+import { getReceivedEmails } from '../../test/emails';
 import { setUpTestServer } from '../../test/testServer';
 import { createOperatorProgram } from './createOperatorProgram';
 
@@ -22,7 +23,7 @@ async function runCommand(...commandArguments) {
   return output;
 }
 
-test("an inspector's tag order is emailed to support, listed, printed and shipped", async () => {
+it("emails an inspector's tag order to support, then lists, prints and ships it", async () => {
   const manager = await signUpCompany(server, { companyName: 'Quay \u001b[2JScaffolding' });
   const inspector = await addMember(server, manager);
   const { status, body: order } = await inspector.post('/tag-orders', {
@@ -33,8 +34,7 @@ test("an inspector's tag order is emailed to support, listed, printed and shippe
   expect(order).toMatchObject({ quantity: 30, state: 'requested', shippedAt: null });
   expect((await manager.get('/sync/tags')).body.tags).toHaveLength(24 + 30);
 
-  await server.runQueuedJobs();
-  const supportEmail = server.mailer.sentEmails.find(({ to }) => to === 'support@example.com');
+  const [supportEmail] = await getReceivedEmails(server, 'support@example.com');
   expect(supportEmail.text).toContain(`print-tag-order ${order.id}`);
 
   const listing = await runCommand('list-tag-orders');
@@ -59,7 +59,7 @@ test("an inspector's tag order is emailed to support, listed, printed and shippe
   expect((await manager.get('/tag-orders')).body.items).toEqual(items);
 });
 
-test('refuses a tag order over the batch limit or without an address, naming each field', async () => {
+it('refuses a tag order over the batch limit or without an address, naming each field', async () => {
   const manager = await signUpCompany(server);
   const response = await manager.post('/tag-orders', { quantity: 1001, deliveryAddress: ' ' });
   expect(response.body.error.details).toEqual([
@@ -69,7 +69,7 @@ test('refuses a tag order over the batch limit or without an address, naming eac
   expect((await manager.get('/tag-orders')).body.items).toEqual([]);
 });
 
-test('set-subscription sets the state and can restart a trial', async () => {
+it('sets the state and restarts a trial with set-subscription', async () => {
   const manager = await signUpCompany(server);
   const email = ` ${manager.user.email.toUpperCase()} `;
   expect(await runCommand('set-subscription', email, 'expired')).toBe('Test Scaffolding: expired');
@@ -83,7 +83,7 @@ test('set-subscription sets the state and can restart a trial', async () => {
   });
 });
 
-test('print-reset-link prints a link that resets the password', async () => {
+it('prints a valid password reset link with print-reset-link', async () => {
   const { email } = (await signUpCompany(server)).user;
   const password = 'new-password-1';
   const token = getLinkToken(await runCommand('print-reset-link', email));
@@ -91,13 +91,13 @@ test('print-reset-link prints a link that resets the password', async () => {
   expect((await server.post('/auth/login', { email, password })).status).toBe(200);
 });
 
-test.each([
+it.each([
   [['ship-tag-order', '42'], 'Use an id that list-tag-orders prints'],
   [['ship-tag-order', UNKNOWN_ID], `tag order ${UNKNOWN_ID} does not exist`],
-  [['set-subscription', 'nobody@example.com', 'paid'], 'trial, active, past_due, expired'],
-  [['set-subscription', 'nobody@example.com', 'trial', '--trial-days', '0'], 'from 1 to 365'],
-  [['set-subscription', 'nobody@example.com', 'active'], 'no user has the email'],
-  [['print-reset-link', 'nobody@example.com'], 'no active user has the email'],
+  [['set-subscription', 'unknown@example.com', 'paid'], 'trial, active, past_due, expired'],
+  [['set-subscription', 'unknown@example.com', 'trial', '--trial-days', '0'], 'from 1 to 365'],
+  [['set-subscription', 'unknown@example.com', 'active'], 'no user has the email'],
+  [['print-reset-link', 'unknown@example.com'], 'no active user has the email'],
 ])('rejects %j with a message that names the cause', async (commandArguments, expectedMessage) => {
   await expect(runCommand(...commandArguments)).rejects.toThrow(expectedMessage);
 });

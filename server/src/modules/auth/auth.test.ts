@@ -1,7 +1,13 @@
 import { DAY_MS, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
-import { createEmailAddress, signUpCompany, TEST_PASSWORD } from '../../../test/accounts';
+import {
+  createEmailAddress,
+  refreshSession,
+  signIn,
+  signUpCompany,
+  TEST_PASSWORD,
+} from '../../../test/accounts';
 import { createApiClient } from '../../../test/apiClient';
 import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
@@ -12,9 +18,6 @@ const server = setUpTestServer({
   settings: { publicUrl: 'https://putlog.example.com', trustedProxies: ['127.0.0.1'] },
 });
 
-const signIn = (email, password = TEST_PASSWORD, headers = {}) =>
-  server.post('/auth/login', { email, password }, headers);
-const refreshSession = ({ refreshToken }) => server.post('/auth/refresh', { refreshToken });
 const decodeClaims = (token) =>
   JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString());
 
@@ -102,37 +105,41 @@ describe('POST /auth/login', () => {
       password: 'Gerüst 🏗 2027'.normalize('NFC'),
     });
 
-    const { body } = await signIn(' Name@Example.COM ', 'Gerüst 🏗 2027'.normalize('NFD'));
+    const { body } = await signIn(server, ' Name@Example.COM ', 'Gerüst 🏗 2027'.normalize('NFD'));
 
     expect(body.user).toEqual(user);
     expect((await createApiClient(server.url, body.accessToken).get('/me')).body).toEqual(user);
   });
 
-  it('answers a wrong password and an unknown address identically', async () => {
+  it('returns the same error for an incorrect password and an unknown email', async () => {
     const { user } = await signUpCompany(server);
 
-    const { body } = await signIn(user.email, 'wrong-password');
+    const { body } = await signIn(server, user.email, 'wrong-password');
 
     expect(body.error.code).toBe('CREDENTIALS_INVALID');
-    expect((await signIn(createEmailAddress())).body).toEqual(body);
+    expect((await signIn(server, createEmailAddress())).body).toEqual(body);
   });
 
-  it('limits failures for one account from one network address only', async () => {
+  it('limits failures for one account from one IP address only', async () => {
     const [{ user }, otherAccount] = await Promise.all([
       signUpCompany(server),
       signUpCompany(server),
     ]);
     const outcomes = await Promise.all(
-      Array.from({ length: 12 }, () => signIn(user.email, 'wrong-password').then(getOutcome)),
+      Array.from({ length: 12 }, () =>
+        signIn(server, user.email, 'wrong-password').then(getOutcome),
+      ),
     );
 
-    const limitedResponse = await signIn(user.email.toUpperCase());
+    const limitedResponse = await signIn(server, user.email.toUpperCase());
     expect(outcomes.filter((outcome) => outcome === '401 CREDENTIALS_INVALID')).toHaveLength(10);
     expect(limitedResponse.body.error.code).toBe('RATE_LIMITED');
     expect(Number(limitedResponse.headers.get('retry-after'))).toBeGreaterThan(0);
-    expect(getOutcome(await signIn(otherAccount.user.email))).toBe('200');
+    expect(getOutcome(await signIn(server, otherAccount.user.email))).toBe('200');
     expect(
-      getOutcome(await signIn(user.email, TEST_PASSWORD, { 'x-forwarded-for': '192.0.2.7' })),
+      getOutcome(
+        await signIn(server, user.email, TEST_PASSWORD, { 'x-forwarded-for': '192.0.2.7' }),
+      ),
     ).toBe('200');
   });
 
@@ -140,12 +147,13 @@ describe('POST /auth/login', () => {
     const { user } = await signUpCompany(server);
 
     for (let attemptIndex = 0; attemptIndex < 11; attemptIndex++) {
-      expect(getOutcome(await signIn(user.email))).toBe('200');
+      expect(getOutcome(await signIn(server, user.email))).toBe('200');
     }
   });
 
-  it('limits one network address to 300 requests', async () => {
-    const sendAttempt = () => signIn('', '', { 'x-forwarded-for': '192.0.2.8' }).then(getOutcome);
+  it('limits one IP address to 300 requests', async () => {
+    const sendAttempt = () =>
+      signIn(server, '', '', { 'x-forwarded-for': '192.0.2.8' }).then(getOutcome);
 
     for (let attemptIndex = 0; attemptIndex < 300; attemptIndex++) {
       expect(await sendAttempt()).toBe('400 VALIDATION_FAILED');
@@ -191,18 +199,18 @@ describe('access token', () => {
 describe('refresh token', () => {
   it('does not rotate, and sign-out revokes only its own session', async () => {
     const manager = await signUpCompany(server);
-    const otherSession = (await signIn(manager.user.email)).body;
+    const otherSession = (await signIn(server, manager.user.email)).body;
 
-    await refreshSession(manager);
-    const { body } = await refreshSession(manager);
+    await refreshSession(server, manager);
+    const { body } = await refreshSession(server, manager);
     expect(Object.keys(body)).toEqual(['accessToken']);
     expect(decodeClaims(body.accessToken)).toMatchObject({ sub: manager.user.id, role: 'manager' });
 
     expect(
       getOutcome(await server.post('/auth/logout', { refreshToken: manager.refreshToken })),
     ).toBe('204');
-    expect(getOutcome(await refreshSession(manager))).toBe('401 REFRESH_TOKEN_INVALID');
-    expect(getOutcome(await refreshSession(otherSession))).toBe('200');
+    expect(getOutcome(await refreshSession(server, manager))).toBe('401 REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await refreshSession(server, otherSession))).toBe('200');
   });
 
   it('expires 90 days after its last use', async () => {
@@ -215,19 +223,19 @@ describe('refresh token', () => {
         .where(isOwnToken);
 
     await setExpiry(Date.now() + DAY_MS);
-    await refreshSession(manager);
+    await refreshSession(server, manager);
     const [{ expiresAt }] = await server.database.select().from(refreshTokens).where(isOwnToken);
     expect((Date.parse(expiresAt) - Date.now()) / DAY_MS).toBeCloseTo(90);
 
     await setExpiry(Date.now() - 1);
-    expect(getOutcome(await refreshSession(manager))).toBe('401 REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await refreshSession(server, manager))).toBe('401 REFRESH_TOKEN_INVALID');
   });
 
-  it('travels only in an HttpOnly cookie with cookie transport', async () => {
+  it('is sent only in an HttpOnly cookie with cookie transport', async () => {
     const { user } = await signUpCompany(server);
     const transport = { 'x-token-transport': 'cookie' };
 
-    const { body, headers } = await signIn(user.email, TEST_PASSWORD, transport);
+    const { body, headers } = await signIn(server, user.email, TEST_PASSWORD, transport);
     const [cookie, ...attributes] = headers.get('set-cookie').split('; ');
     expect(body).not.toHaveProperty('refreshToken');
     expect(attributes.sort()).toEqual([

@@ -1,15 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import fc from 'fast-check';
 import { Webhook } from 'standardwebhooks';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { signUpCompany } from '../../../test/accounts';
-import { setUpTestServer } from '../../../test/testServer';
+import { createWebhookSecret, setUpTestServer } from '../../../test/testServer';
 import { createHostedCheckoutGateway } from '../../adapters/hostedCheckoutGateway';
-
-function createSecret() {
-  return `whsec_${randomBytes(32).toString('base64')}`;
-}
 
 function postWebhook(
   server,
@@ -55,7 +51,7 @@ describe('with billing configured', () => {
     return (await manager.post('/projects', { name: 'Riverside' })).status;
   }
 
-  test('an active event lifts read-only mode and stores the customer id', async () => {
+  it('restores write access and stores the customer id on an active event', async () => {
     const manager = await signUpCompany(server);
     server.clock.advanceBy(15 * DAY_MS);
     expect(await getWriteStatus(manager)).toBe(402);
@@ -87,7 +83,7 @@ describe('with billing configured', () => {
     expect(await getWriteStatus(manager)).toBe(402);
   });
 
-  test('a second past_due event does not extend the 7-day grace period', async () => {
+  it('does not extend the 7-day grace period on a second past_due event', async () => {
     const manager = await signUpCompany(server);
     await postWebhook(server, createEventBody(manager, 'past_due'));
     server.clock.advanceBy(7 * DAY_MS - HOUR_MS);
@@ -98,11 +94,11 @@ describe('with billing configured', () => {
     expect(await getWriteStatus(manager)).toBe(402);
   });
 
-  test('refuses a forged, altered, replayed or unsigned request with 401', async () => {
+  it('refuses a forged, altered, replayed or unsigned request with 401', async () => {
     const manager = await signUpCompany(server);
     const body = createEventBody(manager, 'active');
     const responses = [
-      await postWebhook(server, body, { secret: createSecret() }),
+      await postWebhook(server, body, { secret: createWebhookSecret() }),
       await postWebhook(server, body, { signedBody: createEventBody(manager, 'expired') }),
       await postWebhook(server, body, { signedAt: new Date(Date.now() - 6 * MINUTE_MS) }),
       await server.post('/billing/webhook', JSON.parse(body)),
@@ -116,7 +112,7 @@ describe('with billing configured', () => {
     expect((await getSubscription(manager)).subState).toBe('trial');
   });
 
-  test.each([
+  it.each([
     ['malformed JSON', 400, () => '{"type":'],
     ['an empty body', 400, () => ''],
     ['an unknown state', 400, (manager) => createEventBody(manager, 'paused')],
@@ -146,7 +142,7 @@ describe('with billing configured', () => {
     expect((await getSubscription(manager)).subState).toBe('trial');
   });
 
-  test('ignores a repeated webhook-id, whatever its body', async () => {
+  it('ignores a repeated webhook-id, whatever its body', async () => {
     const manager = await signUpCompany(server);
     await postWebhook(server, createEventBody(manager, 'expired'), { id: 'repeated' });
     const response = await postWebhook(server, createEventBody(manager, 'active'), {
@@ -156,7 +152,7 @@ describe('with billing configured', () => {
     expect((await getSubscription(manager)).subState).toBe('expired');
   });
 
-  test('reaches the same subscription for every arrival order, sequential or concurrent', async () => {
+  it('reaches the same subscription for every arrival order, sequential or concurrent', async () => {
     const states = ['active', 'past_due', 'active', 'past_due', 'past_due'];
     const deliveries = [...states.keys(), ...states.keys()];
     const startTime = server.clock.now().getTime() - DAY_MS;
@@ -189,7 +185,7 @@ describe('with billing configured', () => {
 describe('without billing configured', () => {
   const server = setUpTestServer({ settings: { billingWebhookSecret: null } });
 
-  test('reports no checkout and refuses every webhook', async () => {
+  it('reports no checkout and refuses every webhook', async () => {
     const manager = await signUpCompany(server);
     expect((await manager.get('/billing')).body).toMatchObject({
       subState: 'trial',
@@ -199,6 +195,6 @@ describe('without billing configured', () => {
     expect((await manager.post('/billing/checkout')).body.error.code).toBe(
       'CHECKOUT_NOT_CONFIGURED',
     );
-    expect((await postWebhook(server, '{}', { secret: createSecret() })).status).toBe(401);
+    expect((await postWebhook(server, '{}', { secret: createWebhookSecret() })).status).toBe(401);
   });
 });

@@ -1,47 +1,15 @@
 import { parse as parseContentDisposition } from 'content-disposition';
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { rasterizePdfPages, readPdfText, readZipEntries } from '../../../test/documents';
 import { recordInspectionWithPhotos } from '../../../test/downloads';
+import {
+  createQuadrantPhoto,
+  EXIF_ORIENTATIONS,
+  readJpegQuadrants,
+  readQuadrants,
+} from '../../../test/quadrantPhotos';
 import { createProject, createScaffold } from '../../../test/scaffolds';
 import { setSubscriptionState, setUpTestCompany } from '../../../test/testCompany';
-
-const RGB_BY_COLOR = { R: [255, 0, 0], G: [0, 255, 0], B: [0, 0, 255], M: [255, 0, 255] };
-/** The stored quadrants, row by row, that EXIF orientations 1 to 8 each display as RGBM. */
-const STORED_QUADRANTS = ['RGBM', 'GRMB', 'MBGR', 'BMRG', 'RBGM', 'GMRB', 'MGBR', 'BRMG'];
-
-function createQuadrantPhoto(quadrants, orientation) {
-  const pixels = Buffer.from([...quadrants].flatMap((color) => RGB_BY_COLOR[color]));
-  return sharp(pixels, { raw: { width: 2, height: 2, channels: 3 } })
-    .resize(64, 64, { kernel: 'nearest' })
-    .withMetadata({ orientation })
-    .jpeg()
-    .toBuffer();
-}
-
-/** Returns the quadrant colours of an RGBA image in the reading order of their centroids. */
-function readQuadrants({ data, width }) {
-  const centroids = Object.entries(RGB_BY_COLOR).map(([color, [red, green, blue]]) => {
-    let positionSum = 0;
-    let pixelCount = 0;
-    for (let index = 0; index < data.length / 4; index += 1) {
-      const offset = index * 4;
-      const distance =
-        Math.abs(data[offset] - red) +
-        Math.abs(data[offset + 1] - green) +
-        Math.abs(data[offset + 2] - blue);
-      if (distance > 30) continue;
-      positionSum += 2 * Math.floor(index / width) + (index % width);
-      pixelCount += 1;
-    }
-    expect(pixelCount).toBeGreaterThan(100);
-    return { color, position: positionSum / pixelCount };
-  });
-  return centroids
-    .sort((left, right) => left.position - right.position)
-    .map(({ color }) => color)
-    .join('');
-}
 
 describe('downloads', () => {
   const { server, manager, inspector } = setUpTestCompany();
@@ -121,19 +89,18 @@ describe('downloads', () => {
     }
   });
 
-  it.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  it.each(EXIF_ORIENTATIONS)(
     'shows EXIF orientation %i upright and unmirrored in the zip and the report',
     async (orientation) => {
       const scaffold = await createScaffold(manager);
-      const photo = await createQuadrantPhoto(STORED_QUADRANTS[orientation - 1], orientation);
+      const photo = await createQuadrantPhoto(orientation);
       const { id } = await recordInspectionWithPhotos(server, manager, scaffold, [photo]);
 
       const zip = await manager.get(`/projects/${scaffold.projectId}/photos.zip`);
       const report = await manager.get(`/inspections/${id}/report.pdf`);
 
       const [{ content }] = await readZipEntries(zip.body);
-      const data = await sharp(content).autoOrient().ensureAlpha().raw().toBuffer();
-      expect(readQuadrants({ data, width: 64 })).toBe('RGBM');
+      expect(await readJpegQuadrants(content)).toBe('RGBM');
       expect(readQuadrants((await rasterizePdfPages(report.body, 36)).at(-1))).toBe('RGBM');
     },
   );

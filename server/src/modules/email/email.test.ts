@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { startSmtpServer } from '../../../test/smtpServer';
 import { setUpTestServer } from '../../../test/testServer';
 import { createSmtpMailer } from '../../adapters/smtpMailer';
@@ -41,7 +41,7 @@ function waitForJobs(expectedJobs) {
   }, POLLING_OPTIONS);
 }
 
-test("sends HTML and plain text over SMTP, with users' text left as text", async () => {
+it('sends HTML and plain text over SMTP, escaping user input', async () => {
   await enqueueTestEmail({
     subject: 'Gerüst 🚧\r\nBcc: other@example.com',
     heading: '<b>Gerüst</b>',
@@ -70,7 +70,7 @@ test("sends HTML and plain text over SMTP, with users' text left as text", async
   expect(html).not.toMatch(/<(b|i|img|script)\b/);
 });
 
-test('retries a refused email and delivers it once', async () => {
+it('retries a refused email and delivers it once', async () => {
   smtpServer.isRefusing = true;
   await enqueueTestEmail();
   await runQueuedJobs();
@@ -87,7 +87,7 @@ test('retries a refused email and delivers it once', async () => {
   await waitForJobs([]);
 });
 
-test('enqueues nothing when the transaction rolls back', async () => {
+it('enqueues nothing when the transaction rolls back', async () => {
   const operation = runInTransaction(server.database, async (transaction) => {
     await enqueueEmail(transaction, 'manager@example.com', CONTENT);
     throw new Error('rollback');
@@ -96,13 +96,13 @@ test('enqueues nothing when the transaction rolls back', async () => {
   await waitForJobs([]);
 });
 
-test('discards emails when no mailer is configured', async () => {
+it('discards emails when no mailer is configured', async () => {
   await enqueueTestEmail();
   await runQueuedJobs({ mailer: null });
   await waitForJobs([]);
 });
 
-test('a started worker sends queued emails and runs the hourly job that it missed', async () => {
+it('sends queued emails and runs a missed hourly job when the worker starts', async () => {
   await server.database.$client.query(
     `insert into graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
      values ('hourly', now() - interval '2 days', now() - interval '1 day')`,

@@ -20,7 +20,7 @@ async function createInspectedScaffold() {
 }
 
 describe('scaffold history', () => {
-  it('lists each kind of entry, newest first, with who and when', async () => {
+  it('lists each kind of entry, newest first, with its actor and time', async () => {
     const scaffold = await createScaffold(manager, { tagCode: null });
     const [firstCode, secondCode] = await createTagCodes(manager, 2);
     const { body: taggedScaffold } = await replaceTag(inspector, scaffold, firstCode, 'new');
@@ -94,7 +94,7 @@ describe('scaffold history', () => {
     expect(await getEntryTypes(scaffold)).toEqual(['dismantled', 'inspection', 'created']);
   });
 
-  it('pages through equal times without a gap or a repeat while entries are added', async () => {
+  it('paginates equal timestamps without omissions or duplicates while entries are added', async () => {
     const scaffold = await createScaffold(manager);
     for (const result of ['safe', 'unsafe', 'incomplete', 'unsafe', 'safe']) {
       await recordInspection(server, inspector, scaffold, { result });

@@ -2,7 +2,7 @@ import { createChecklist } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { addMember, signUpCompany } from '../../../test/accounts';
-import { forceRace } from '../../../test/races';
+import { raceRequests } from '../../../test/races';
 import { countOutcomes, getOutcome } from '../../../test/responses';
 import {
   createInspectionRequest,
@@ -20,11 +20,9 @@ const selectInspections = ({ id }) =>
 const getScaffold = async ({ id }) => (await manager.get(`/scaffolds/${id}`)).body;
 
 function raceInspections({ id }, bodies) {
-  return forceRace(server, { table: 'scaffolds', id }, async (waitUntilBlocked) => {
-    const requests = bodies.map((body) => inspector.post('/inspections', body));
-    await waitUntilBlocked(requests.length);
-    return requests;
-  });
+  return raceRequests(server, { table: 'scaffolds', id }, () =>
+    bodies.map((body) => inspector.post('/inspections', body)),
+  );
 }
 
 async function getAlertKinds(member, { id }) {
@@ -138,7 +136,7 @@ describe('a repeated id', () => {
     ]);
   });
 
-  it('stores one inspection and sends one alert for 10 identical requests at once', async () => {
+  it('stores one inspection and sends one alert for 10 concurrent identical requests', async () => {
     const scaffold = await createScaffold(manager);
     const request = createInspectionRequest(server, scaffold, { result: 'unsafe' });
 
@@ -166,7 +164,7 @@ describe('a repeated id', () => {
     });
   });
 
-  it('gets 409 with other content or another author, and the row is unchanged', async () => {
+  it('returns 409 with other content or another author, and the row is unchanged', async () => {
     const [scaffold, otherScaffold] = [
       await createScaffold(manager),
       await createScaffold(manager),
@@ -232,7 +230,7 @@ describe('a late inspection', () => {
     ['at an unknown time', { result: 'safe', isClockUnreliable: true }, ['conflict']],
   ])(
     'made %s joins the history of an archived project, changing no status',
-    async (_name, fields, expectedKinds) => {
+    async (_description, fields, expectedKinds) => {
       const { id, projectId } = await createScaffold(manager);
       server.clock.setTime('2027-01-04T10:00:00Z');
       const { body: scaffold } = await manager.post(`/scaffolds/${id}/dismantle`);
@@ -280,7 +278,7 @@ describe('inspection time', () => {
     ],
   ])(
     'leaves the scaffold Unsafe in either arrival order with %s',
-    async (_name, safeFields, unsafeFields) => {
+    async (_description, safeFields, unsafeFields) => {
       server.clock.setTime('2027-01-04T11:00:00Z');
       const statuses = await recordInBothOrders([
         safeFields,

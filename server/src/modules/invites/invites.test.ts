@@ -1,13 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@putlog/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
+  acceptInvite,
   createEmailAddress,
   getLinkToken,
+  lookUpInvite,
   signUpCompany,
-  TEST_PASSWORD,
 } from '../../../test/accounts';
 import { getReceivedEmails } from '../../../test/emails';
-import { forceRace } from '../../../test/races';
+import { raceRequests } from '../../../test/races';
 import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
 import { invites } from '../../database/schema/accounts';
@@ -20,14 +21,6 @@ describe('invites', () => {
 
   const sendInvite = (email, role = 'inspector') => manager.post('/invites', { email, role });
   const getOpenInvites = async () => (await manager.get('/invites')).body.items;
-  const lookUpInvite = () =>
-    server.post('/auth/invite/lookup', { token: getLinkToken(invite.inviteUrl) });
-  const acceptInvite = () =>
-    server.post('/auth/invite/accept', {
-      token: getLinkToken(invite.inviteUrl),
-      name: 'Test Inspector',
-      password: TEST_PASSWORD,
-    });
 
   beforeEach(async () => {
     manager = await signUpCompany(server, { companyName: '<b>Test</b> & Co' });
@@ -47,14 +40,14 @@ describe('invites', () => {
   });
 
   it('adds a member with the invited address and role', async () => {
-    expect((await lookUpInvite()).body).toEqual({
+    expect((await lookUpInvite(server, invite)).body).toEqual({
       email: invite.email,
       role: 'inspector',
       companyName: '<b>Test</b> & Co',
       inviterName: 'Test Manager',
     });
 
-    const { body } = await acceptInvite();
+    const { body } = await acceptInvite(server, invite);
 
     expect(body.user).toMatchObject({
       email: invite.email,
@@ -62,19 +55,13 @@ describe('invites', () => {
       companyId: manager.user.companyId,
     });
     expect(await getOpenInvites()).toEqual([]);
-    expect(getOutcome(await lookUpInvite())).toBe('410 LINK_USED');
+    expect(getOutcome(await lookUpInvite(server, invite))).toBe('410 LINK_USED');
     expect(getOutcome(await manager.delete(`/invites/${invite.id}`))).toBe('410 LINK_USED');
   });
 
   it('accepts one of several concurrent uses', async () => {
-    const outcomes = await forceRace(
-      server,
-      { table: 'invites', id: invite.id },
-      async (waitUntilBlocked) => {
-        const requests = Array.from({ length: 3 }, () => acceptInvite().then(getOutcome));
-        await waitUntilBlocked(requests.length);
-        return requests;
-      },
+    const outcomes = await raceRequests(server, { table: 'invites', id: invite.id }, () =>
+      Array.from({ length: 3 }, () => acceptInvite(server, invite).then(getOutcome)),
     );
 
     expect(outcomes.sort()).toEqual(['201', '410 LINK_USED', '410 LINK_USED']);
@@ -82,9 +69,9 @@ describe('invites', () => {
 
   it('expires after 7 days, and a resend renews the same link', async () => {
     server.clock.advanceBy(7 * DAY_MS - 5 * MINUTE_MS);
-    expect(getOutcome(await lookUpInvite())).toBe('200');
+    expect(getOutcome(await lookUpInvite(server, invite))).toBe('200');
     server.clock.advanceBy(5 * MINUTE_MS);
-    expect(getOutcome(await acceptInvite())).toBe('410 LINK_EXPIRED');
+    expect(getOutcome(await acceptInvite(server, invite))).toBe('410 LINK_EXPIRED');
     expect(await getOpenInvites()).toMatchObject([{ isExpired: true }]);
 
     await sendInvite(invite.email.toUpperCase(), 'manager');
@@ -93,7 +80,7 @@ describe('invites', () => {
       { inviteUrl: invite.inviteUrl, isExpired: false },
     ]);
     expect(await getReceivedEmails(server, invite.email)).toHaveLength(2);
-    expect((await acceptInvite()).body.user.role).toBe('manager');
+    expect((await acceptInvite(server, invite)).body.user.role).toBe('manager');
   });
 
   it('stays revoked after the address is invited again', async () => {
@@ -101,7 +88,7 @@ describe('invites', () => {
     expect(getOutcome(await manager.delete(`/invites/${invite.id}`))).toBe('204');
     const { body: newInvite } = await sendInvite(invite.email);
 
-    expect(getOutcome(await acceptInvite())).toBe('410 LINK_REVOKED');
+    expect(getOutcome(await acceptInvite(server, invite))).toBe('410 LINK_REVOKED');
     expect(await getOpenInvites()).toEqual([newInvite]);
   });
 
@@ -113,12 +100,12 @@ describe('invites', () => {
     expect(items).toMatchObject([{ isExpired: true }]);
   });
 
-  it('says so when the address already has an account', async () => {
+  it('names the cause when the address already has an account', async () => {
     await signUpCompany(server, { email: invite.email });
     const getFieldMessage = async (email) =>
       (await sendInvite(email)).body.error.details[0].message;
 
-    expect(getOutcome(await acceptInvite())).toBe('409 EMAIL_ALREADY_REGISTERED');
+    expect(getOutcome(await acceptInvite(server, invite))).toBe('409 EMAIL_ALREADY_REGISTERED');
     expect(await getFieldMessage(invite.email)).toContain('account with another company');
     expect(await getFieldMessage(manager.user.email)).toContain('account in your team');
   });
@@ -127,7 +114,7 @@ describe('invites', () => {
 describe('without a mailer', () => {
   const server = setUpTestServer({ mailer: null });
 
-  it('reports that email is off, for invites and for password resets', async () => {
+  it('reports that email is disabled, for invites and for password resets', async () => {
     const manager = await signUpCompany(server);
 
     const responses = await Promise.all([

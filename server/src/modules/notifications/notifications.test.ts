@@ -1,5 +1,5 @@
 import { DAY_MS, DEFAULT_NOTIFICATION_PREFERENCES, HOUR_MS, toTimestamp } from '@putlog/domain';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { addMember, signUpCompany } from '../../../test/accounts';
 import { getReceivedEmails } from '../../../test/emails';
 import {
@@ -37,7 +37,7 @@ async function getStoredStatus(manager) {
 }
 
 describe('the hourly job', () => {
-  test('sends one upcoming and one expired notification for 6 concurrent runs and 48 hourly ones', async () => {
+  it('sends one upcoming and one expired notification for 6 concurrent runs and 48 hourly ones', async () => {
     const manager = await signUpCompany(server);
     const inspector = await addMember(server, manager);
     await createDueScaffold(manager, 10);
@@ -56,7 +56,7 @@ describe('the hourly job', () => {
     }
   });
 
-  test('sends only the expired notification when it was stopped until after the due time', async () => {
+  it('sends only the expired notification when it was stopped until after the due time', async () => {
     const manager = await signUpCompany(server);
     const scaffold = await createDueScaffold(manager, 30);
     await runHourlyJob(server);
@@ -68,7 +68,7 @@ describe('the hourly job', () => {
     expect(await listKinds(manager)).toEqual(['expired']);
   });
 
-  test("follows the company's reminderHours, and notifies again for a new due time", async () => {
+  it("follows the company's reminderHours, and notifies again for a new due time", async () => {
     const manager = await signUpCompany(server);
     const scaffold = await createDueScaffold(manager, 47);
     await manager.patch('/company', { reminderHours: 48 });
@@ -79,7 +79,7 @@ describe('the hourly job', () => {
     expect(await listKinds(manager)).toEqual(['upcoming', 'upcoming']);
   });
 
-  test('ignores dismantled and never inspected scaffolds', async () => {
+  it('ignores dismantled and never inspected scaffolds', async () => {
     const manager = await signUpCompany(server);
     await createScaffold(manager);
     for (const remainingHours of [-1, 1]) {
@@ -91,7 +91,7 @@ describe('the hourly job', () => {
     expect(await getStoredStatus(manager)).toBe('incomplete');
   });
 
-  test("notifies the managers and the project's inspectors, or all inspectors when none is active", async () => {
+  it("notifies the managers and the project's inspectors, or all inspectors when none is active", async () => {
     const manager = await signUpCompany(server);
     const assignedInspector = await addMember(server, manager);
     const otherInspector = await addMember(server, manager);
@@ -114,7 +114,7 @@ describe('the hourly job', () => {
     expect(await listKinds(foreignManager)).toEqual([]);
   });
 
-  test("notifies all inspectors once the project's only inspector is a manager", async () => {
+  it("notifies all inspectors once the project's only inspector is a manager", async () => {
     const manager = await signUpCompany(server);
     const { user } = await addMember(server, manager);
     const otherInspector = await addMember(server, manager);
@@ -127,7 +127,7 @@ describe('the hourly job', () => {
     expect(await listKinds(otherInspector)).toEqual(['upcoming']);
   });
 
-  test('sends each user one email per run, with the most urgent scaffolds first', async () => {
+  it('sends each user one email per run, with the most urgent scaffolds first', async () => {
     const manager = await signUpCompany(server, { timeZone: 'Asia/Tokyo' });
     const { id: projectId } = await createProject(manager, { name: 'Mill <b>Lane' });
     const expiredScaffold = await createDueScaffold(manager, -1, { projectId, ref: 'Late' });
@@ -154,7 +154,7 @@ describe('the hourly job', () => {
 });
 
 describe('immediate alerts', () => {
-  test('an Unsafe inspection notifies once, even when it is uploaded twice', async () => {
+  it('are sent once for an Unsafe inspection that is uploaded twice', async () => {
     const manager = await signUpCompany(server);
     const inspector = await addMember(server, manager);
     const request = createInspectionRequest(server, await createScaffold(manager), {
@@ -167,7 +167,7 @@ describe('immediate alerts', () => {
     expect(await listAlertEmails(manager)).toMatchObject([{ subject: 'S-01 was marked Unsafe' }]);
   });
 
-  test('an inspection made after dismantling notifies only its author and the managers', async () => {
+  it('are sent only to the author and the managers for an inspection made after dismantling', async () => {
     const manager = await signUpCompany(server);
     const author = await addMember(server, manager);
     const otherInspector = await addMember(server, manager);
@@ -186,11 +186,11 @@ describe('immediate alerts', () => {
 describe('preferences', () => {
   const { kinds, channels } = DEFAULT_NOTIFICATION_PREFERENCES;
 
-  test.each([
+  it.each([
     ['its kind', { kinds: { ...kinds, upcoming: false }, channels }, 0],
     ['the email channel', { kinds, channels: { ...channels, email: false } }, 1],
   ])(
-    'a notification is listed but not emailed when %s is off',
+    'list a notification without emailing it when %s is disabled',
     async (_description, notificationPreferences, unreadCount) => {
       const manager = await signUpCompany(server);
       await manager.patch('/me', { notificationPreferences });
@@ -207,7 +207,7 @@ describe('preferences', () => {
 });
 
 describe('the notification routes', () => {
-  test("page newest first and mark only the caller's notifications as read", async () => {
+  it("page newest first and mark only the caller's notifications as read", async () => {
     const manager = await signUpCompany(server);
     const inspector = await addMember(server, manager);
     for (const ref of ['A', 'B', 'C', 'D']) {
@@ -235,7 +235,7 @@ describe('the notification routes', () => {
     expect((await inspector.get('/notifications')).body.unreadCount).toBe(4);
   });
 
-  test.each(['x', '-1', '9'.repeat(20)])('refuse the cursor %s with 400', async (cursor) => {
+  it.each(['x', '-1', '9'.repeat(20)])('refuse the cursor %s with 400', async (cursor) => {
     const manager = await signUpCompany(server);
     expect((await manager.get(`/notifications?cursor=${cursor}`)).status).toBe(400);
   });

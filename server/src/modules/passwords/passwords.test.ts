@@ -4,11 +4,13 @@ import { describe, expect, it } from 'vitest';
 import {
   addMember,
   createEmailAddress,
+  refreshSession,
+  signIn,
   signUpCompany,
   TEST_PASSWORD,
 } from '../../../test/accounts';
 import { getReceivedEmails } from '../../../test/emails';
-import { forceRace } from '../../../test/races';
+import { raceRequests } from '../../../test/races';
 import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
 import { passwordResets } from '../../database/schema/accounts';
@@ -16,10 +18,6 @@ import { passwordResets } from '../../database/schema/accounts';
 const NEW_PASSWORD = 'test-password-2';
 const server = setUpTestServer();
 
-const signIn = ({ email }, password) =>
-  server.post('/auth/login', { email, password }).then(getOutcome);
-const refreshSession = ({ refreshToken }) =>
-  server.post('/auth/refresh', { refreshToken }).then(getOutcome);
 const resetPassword = (token, password = NEW_PASSWORD) =>
   server.post('/auth/password/reset', { token, password });
 
@@ -40,24 +38,20 @@ describe('password reset', () => {
 
     const { body: session } = await resetPassword(token);
 
-    expect(await refreshSession(session)).toBe('200');
-    expect(await refreshSession(manager)).toBe('401 REFRESH_TOKEN_INVALID');
-    expect(await signIn(manager.user, TEST_PASSWORD)).toBe('401 CREDENTIALS_INVALID');
-    expect(await signIn(manager.user, NEW_PASSWORD)).toBe('200');
+    expect(getOutcome(await refreshSession(server, session))).toBe('200');
+    expect(getOutcome(await refreshSession(server, manager))).toBe('401 REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await signIn(server, manager.user.email, TEST_PASSWORD))).toBe(
+      '401 CREDENTIALS_INVALID',
+    );
+    expect(getOutcome(await signIn(server, manager.user.email, NEW_PASSWORD))).toBe('200');
   });
 
   it('accepts one of several concurrent uses of a link', async () => {
     const { user } = await signUpCompany(server);
     const token = await requestResetToken(user);
 
-    const outcomes = await forceRace(
-      server,
-      { table: 'users', id: user.id },
-      async (waitUntilBlocked) => {
-        const requests = Array.from({ length: 3 }, () => resetPassword(token).then(getOutcome));
-        await waitUntilBlocked(requests.length);
-        return requests;
-      },
+    const outcomes = await raceRequests(server, { table: 'users', id: user.id }, () =>
+      Array.from({ length: 3 }, () => resetPassword(token).then(getOutcome)),
     );
 
     expect(outcomes.sort()).toEqual(['200', '410 LINK_USED', '410 LINK_USED']);
@@ -108,7 +102,7 @@ describe('password reset', () => {
 });
 
 describe('POST /auth/password/change', () => {
-  it('keeps the session when currentPassword is wrong', async () => {
+  it('keeps the session when currentPassword is incorrect', async () => {
     const manager = await signUpCompany(server);
 
     const { status, body } = await manager.post('/auth/password/change', {
@@ -118,7 +112,7 @@ describe('POST /auth/password/change', () => {
 
     expect(status).toBe(400);
     expect(body.error.details).toMatchObject([{ path: 'currentPassword' }]);
-    expect(await refreshSession(manager)).toBe('200');
+    expect(getOutcome(await refreshSession(server, manager))).toBe('200');
   });
 
   it('replaces every session with a new one, also while read-only', async () => {
@@ -130,8 +124,8 @@ describe('POST /auth/password/change', () => {
       newPassword: NEW_PASSWORD,
     });
 
-    expect(await refreshSession(manager)).toBe('401 REFRESH_TOKEN_INVALID');
-    expect(await refreshSession(session)).toBe('200');
-    expect(await signIn(manager.user, NEW_PASSWORD)).toBe('200');
+    expect(getOutcome(await refreshSession(server, manager))).toBe('401 REFRESH_TOKEN_INVALID');
+    expect(getOutcome(await refreshSession(server, session))).toBe('200');
+    expect(getOutcome(await signIn(server, manager.user.email, NEW_PASSWORD))).toBe('200');
   });
 });

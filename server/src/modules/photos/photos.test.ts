@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MAX_PHOTO_BYTES } from '@putlog/domain';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
-import { forceRace } from '../../../test/races';
+import {
+  createQuadrantPhoto,
+  EXIF_ORIENTATIONS,
+  readJpegQuadrants,
+} from '../../../test/quadrantPhotos';
+import { raceRequests } from '../../../test/races';
 import { countOutcomes, getOutcome } from '../../../test/responses';
 import {
   createImage,
@@ -14,20 +19,6 @@ import { setSubscriptionState, setUpTestCompany } from '../../../test/testCompan
 import { signPhotoUrl } from './photoUrls';
 
 const { server, manager, inspector } = setUpTestCompany();
-
-/** Grey levels of the upright image's quadrants: top left, top right, bottom left, bottom right. */
-const UPRIGHT_QUADRANTS = [0, 80, 160, 240];
-/** For each EXIF orientation, the upright quadrant that a camera stores in each position. */
-const QUADRANT_INDEXES_BY_ORIENTATION = [
-  [1, [0, 1, 2, 3]],
-  [2, [1, 0, 3, 2]],
-  [3, [3, 2, 1, 0]],
-  [4, [2, 3, 0, 1]],
-  [5, [0, 2, 1, 3]],
-  [6, [1, 3, 0, 2]],
-  [7, [3, 1, 2, 0]],
-  [8, [2, 0, 3, 1]],
-];
 
 async function declarePhotos(photoCount) {
   const photoIds = Array.from({ length: photoCount }, () => randomUUID());
@@ -66,18 +57,10 @@ describe('photo upload', () => {
     expect((await getInspection(inspectionId)).photos.map(({ id }) => id)).toEqual(photoIds);
   });
 
-  it('stores one photo for 10 identical requests at once', async () => {
+  it('stores one photo for 10 concurrent identical requests', async () => {
     const { inspectionId, photoIds } = await declarePhotos(1);
-    const responses = await forceRace(
-      server,
-      { table: 'inspections', id: inspectionId },
-      async (waitUntilBlocked) => {
-        const requests = Array.from({ length: 10 }, () =>
-          uploadPhoto(inspector, inspectionId, photoIds[0]),
-        );
-        await waitUntilBlocked(10);
-        return requests;
-      },
+    const responses = await raceRequests(server, { table: 'inspections', id: inspectionId }, () =>
+      Array.from({ length: 10 }, () => uploadPhoto(inspector, inspectionId, photoIds[0])),
     );
     expect(countOutcomes(responses)).toEqual({ 201: 1, 200: 9 });
     expect((await getInspection(inspectionId)).photos).toHaveLength(1);
@@ -127,7 +110,7 @@ describe('photo upload', () => {
       },
       '413 PHOTO_TOO_LARGE',
     ],
-  ])('refuses %s', async (_name, createContent, expectedOutcome) => {
+  ])('refuses %s', async (_description, createContent, expectedOutcome) => {
     const { response, photo } = await uploadOnePhoto(await createContent());
     expect(getOutcome(response)).toBe(expectedOutcome);
     expect(photo).toBeUndefined();
@@ -173,29 +156,13 @@ describe('a stored photo', () => {
     },
   );
 
-  it.each(QUADRANT_INDEXES_BY_ORIENTATION)(
-    'is upright for EXIF orientation %i',
-    async (orientation, quadrantIndexes) => {
-      const pixels = Buffer.from(quadrantIndexes.map((index) => UPRIGHT_QUADRANTS[index]));
-      const content = await sharp(pixels, { raw: { width: 2, height: 2, channels: 1 } })
-        .resize(64, 64, { kernel: 'nearest' })
-        .withMetadata({ orientation })
-        .jpeg()
-        .toBuffer();
-      const { photo } = await uploadOnePhoto(content);
+  it.each(EXIF_ORIENTATIONS)('is upright for EXIF orientation %i', async (orientation) => {
+    const { photo } = await uploadOnePhoto(await createQuadrantPhoto(orientation));
 
-      for (const url of [photo.url, photo.thumbnailUrl]) {
-        const levels = await sharp((await downloadImage(url)).body)
-          .greyscale()
-          .raw()
-          .toBuffer();
-        const quadrantCentres = [16, 48].flatMap((y) => [16, 48].map((x) => levels[y * 64 + x]));
-        expect(quadrantCentres).toEqual(
-          UPRIGHT_QUADRANTS.map((level) => expect.closeTo(level, -1)),
-        );
-      }
-    },
-  );
+    for (const url of [photo.url, photo.thumbnailUrl]) {
+      expect(await readJpegQuadrants((await downloadImage(url)).body)).toBe('RGBM');
+    }
+  });
 });
 
 describe('a signed photo URL', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { signUpCompany } from '../../../test/accounts';
-import { forceRace } from '../../../test/races';
+import { raceRequestsInOrder } from '../../../test/races';
 import { getOutcome } from '../../../test/responses';
 import { createProject, createScaffold, recordInspection } from '../../../test/scaffolds';
 import { setUpTestCompany } from '../../../test/testCompany';
@@ -48,15 +48,19 @@ describe('projects', () => {
   });
 
   it('lists in pages, in natural order', async () => {
-    const owner = await signUpCompany(server);
-    for (const name of ['Plot 10', 'plot 2', 'Église']) await createProject(owner, { name });
+    const otherManager = await signUpCompany(server);
+    for (const name of ['Plot 10', 'plot 2', 'Église']) await createProject(otherManager, { name });
 
-    const { body: firstPage } = await owner.get('/projects?limit=2');
-    const { body: lastPage } = await owner.get(`/projects?limit=2&cursor=${firstPage.nextCursor}`);
+    const { body: firstPage } = await otherManager.get('/projects?limit=2');
+    const { body: lastPage } = await otherManager.get(
+      `/projects?limit=2&cursor=${firstPage.nextCursor}`,
+    );
 
     expect(firstPage.items).toMatchObject([{ name: 'Église' }, { name: 'plot 2' }]);
     expect(lastPage).toMatchObject({ items: [{ name: 'Plot 10' }], nextCursor: null });
-    expect(getOutcome(await owner.get('/projects?cursor=%00'))).toBe('400 VALIDATION_FAILED');
+    expect(getOutcome(await otherManager.get('/projects?cursor=%00'))).toBe(
+      '400 VALIDATION_FAILED',
+    );
   });
 
   it('moves no existing due time when the interval changes', async () => {
@@ -89,18 +93,13 @@ describe('archiving', () => {
     ['the scaffold', addScaffold, archiveProject, ['201', '409 PROJECT_HAS_SCAFFOLDS_IN_SERVICE']],
   ])(
     'lets only %s succeed when it is first in a race',
-    async (_name, sendFirst, sendSecond, expectedOutcomes) => {
+    async (_description, sendFirstRequest, sendSecondRequest, expectedOutcomes) => {
       const { id } = await createProject(manager);
-      const responses = await forceRace(
+      const responses = await raceRequestsInOrder(
         server,
         { table: 'projects', id },
-        async (waitUntilBlocked) => {
-          const firstRequest = sendFirst(id);
-          await waitUntilBlocked(1);
-          const secondRequest = sendSecond(id);
-          await waitUntilBlocked(2);
-          return [firstRequest, secondRequest];
-        },
+        () => sendFirstRequest(id),
+        () => sendSecondRequest(id),
       );
       expect(responses.map(getOutcome)).toEqual(expectedOutcomes);
     },

@@ -141,7 +141,7 @@ describe('register.csv', () => {
 describe.each([
   ['renderRegisterPdf', (scope, records) => renderRegisterPdf(scope, records, new Date())],
   ['renderRegisterCsv', (scope, records) => renderRegisterCsv(records, scope.timeZone)],
-])('%s', (_name, renderRegister) => {
+])('%s', (_description, renderRegister) => {
   /** Renders `recordCount` records from a source that then fails. */
   async function startRendering(recordCount) {
     const scaffold = await createScaffold(manager);

@@ -23,7 +23,7 @@ function countPixels({ data, width }, predicate) {
   return pixelCount;
 }
 
-/** Counts ink in the side margins, and between the content and the footer. */
+/** Counts dark pixels in the side margins, and between the content and the footer. */
 function countMarginPixels(image) {
   const { top, left, right, bottom } = PAGE_MARGINS;
   return countPixels(image, (green, x, y) => {
@@ -111,21 +111,21 @@ describe('GET /inspections/:id/report.pdf', () => {
   });
 
   it('is unchanged after the company, project, scaffold and inspector are renamed', async () => {
-    const owner = await signUpCompany(server);
-    const scaffold = await createScaffold(owner);
-    const inspection = await recordInspectionWithPhotos(server, owner, scaffold, Array(1));
-    const expectedReport = await downloadReport(inspection, owner);
+    const otherManager = await signUpCompany(server);
+    const scaffold = await createScaffold(otherManager);
+    const inspection = await recordInspectionWithPhotos(server, otherManager, scaffold, Array(1));
+    const expectedReport = await downloadReport(inspection, otherManager);
 
     server.clock.setTime('2027-01-05T09:00:00.000Z');
     const responses = await Promise.all([
-      owner.patch('/company', { name: 'Renamed' }),
-      owner.patch(`/projects/${scaffold.projectId}`, { name: 'Renamed', client: 'Renamed' }),
-      owner.patch(`/scaffolds/${scaffold.id}`, { ref: 'Renamed', location: 'Renamed' }),
-      owner.patch('/me', { name: 'Renamed', jobTitle: 'Renamed' }),
+      otherManager.patch('/company', { name: 'Renamed' }),
+      otherManager.patch(`/projects/${scaffold.projectId}`, { name: 'Renamed', client: 'Renamed' }),
+      otherManager.patch(`/scaffolds/${scaffold.id}`, { ref: 'Renamed', location: 'Renamed' }),
+      otherManager.patch('/me', { name: 'Renamed', jobTitle: 'Renamed' }),
     ]);
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
-    expect((await downloadReport(inspection, owner)).equals(expectedReport)).toBe(true);
+    expect((await downloadReport(inspection, otherManager)).equals(expectedReport)).toBe(true);
   });
 
   it('prints Polish, Romanian, Greek and Cyrillic text beside an emoji', async () => {

@@ -95,7 +95,7 @@ describe('scaffolds', () => {
 });
 
 describe('dismantling', () => {
-  it('is final and idempotent, and frees the tag for another scaffold', async () => {
+  it('is final and idempotent, and unassigns the tag', async () => {
     const { scaffold } = await recordInspection(server, inspector, await createScaffold(manager));
     const tagCode = scaffold.currentTagCode;
 
@@ -150,7 +150,7 @@ describe.each([
     expect(response.body.error.details.map((detail) => detail.path)).toEqual(fieldNames);
   });
 
-  it('store half an emoji as the replacement character', async () => {
+  it('store a lone surrogate as the replacement character', async () => {
     const { body } = await postText('a\uD83D');
     expect((await manager.get(`${path}/${body.id}`)).body).toMatchObject(fillFields('a\uFFFD'));
   });

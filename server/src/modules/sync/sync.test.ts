@@ -89,7 +89,7 @@ describe('the snapshot', () => {
     expect(body.tags.find(({ code }) => code === scaffold.currentTagCode).state).toBe('linked');
   });
 
-  it('is never delivered in part when the database fails midway', async () => {
+  it('fails instead of ending early when the database connection is lost', async () => {
     const outcome = await interruptSnapshot((transaction) =>
       transaction.execute(sql`select pg_terminate_backend(pid) from (${BLOCKED_PIDS}) as blocked`),
     ).then(
@@ -103,7 +103,7 @@ describe('the snapshot', () => {
 });
 
 describe("the snapshot's ETag", () => {
-  it('gives 304 with the server time when only time has passed', async () => {
+  it('returns 304 with the server time when only time has passed', async () => {
     await recordInspection(server, inspector, await createScaffold(manager));
     const { body, headers } = await inspector.get('/sync/tags');
     server.clock.setTime('2027-03-01T09:00:00.000Z');
@@ -115,7 +115,7 @@ describe("the snapshot's ETag", () => {
     expect((await inspector.get('/sync/tags')).body).toEqual(body);
   });
 
-  it("does not match a colleague's snapshot", async () => {
+  it("does not match another user's snapshot", async () => {
     expect((await manager.get('/sync/tags', { 'if-none-match': await getEtag() })).status).toBe(
       200,
     );
@@ -137,7 +137,7 @@ describe("the snapshot's ETag", () => {
         return runHourlyJob(server);
       },
     }),
-  )('changes with %s', async (_name, applyChange) => {
+  )('changes with %s', async (_description, applyChange) => {
     const { scaffold } = await recordInspection(server, inspector, await createScaffold(manager));
     const etag = await getEtag();
     await applyChange(scaffold);

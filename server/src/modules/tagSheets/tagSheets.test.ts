@@ -57,13 +57,13 @@ describe('GET /tags/sheet.pdf', () => {
   );
 
   it('prints only the unassigned tags by default, and a linked tag by its typed code', async () => {
-    const owner = await signUpCompany(server, { companyName: 'Rusztowania Łódź' });
-    const { tags } = (await owner.get('/sync/tags')).body;
+    const otherManager = await signUpCompany(server, { companyName: 'Rusztowania Łódź' });
+    const { tags } = (await otherManager.get('/sync/tags')).body;
     const [linkedCode, ...unassignedCodes] = tags.map(({ code }) => code).sort();
-    await createScaffold(owner, { tagCode: linkedCode });
+    await createScaffold(otherManager, { tagCode: linkedCode });
 
-    const sheet = await readPdfText((await owner.get('/tags/sheet.pdf')).body);
-    const reprint = await owner.get(
+    const sheet = await readPdfText((await otherManager.get('/tags/sheet.pdf')).body);
+    const reprint = await otherManager.get(
       `/tags/sheet.pdf?code=${formatTagCode(linkedCode).toLowerCase()}`,
     );
 

@@ -54,7 +54,7 @@ describe('tag lookup', () => {
     }
   });
 
-  it("answers alike for an unknown, a malformed and another company's code", async () => {
+  it("returns the same error for an unknown, a malformed and another company's code", async () => {
     const [foreignCode] = await createTagCodes(await signUpCompany(server), 1);
     const responses = await Promise.all(
       [foreignCode, 'ZZZZZZZZZZ', 'https://example.com/menu', '%', '\0'].map(lookUpTag),
@@ -86,7 +86,7 @@ describe('tag replacement', () => {
   it.each([
     ['tagged', {}, 'damaged'],
     ['untagged', { tagCode: null }, 'new'],
-  ])('accepts a repeat for a scaffold that was %s', async (_name, fields, reason) => {
+  ])('accepts a repeat for a scaffold that was %s', async (_description, fields, reason) => {
     const scaffold = await createScaffold(manager, fields);
     const [newTagCode] = await createTagCodes(manager, 1);
 
@@ -172,11 +172,14 @@ describe('concurrent tag replacement', () => {
     expect(await getTagStates(codes)).toEqual([...Array(49).fill('linked'), 'retired']);
   });
 
-  it("does not deadlock when two scaffolds ask for each other's tag", async () => {
-    const [first, second] = [await createScaffold(manager), await createScaffold(manager)];
-    const responses = await raceReplacements({ table: 'tags', id: first.currentTagId }, [
-      [first, second.currentTagCode],
-      [second, first.currentTagCode],
+  it("does not deadlock when two scaffolds request each other's tag", async () => {
+    const [firstScaffold, secondScaffold] = [
+      await createScaffold(manager),
+      await createScaffold(manager),
+    ];
+    const responses = await raceReplacements({ table: 'tags', id: firstScaffold.currentTagId }, [
+      [firstScaffold, secondScaffold.currentTagCode],
+      [secondScaffold, firstScaffold.currentTagCode],
     ]);
     expect(countOutcomes(responses)).toEqual({ '409 TAG_ALREADY_LINKED': 2 });
   });
