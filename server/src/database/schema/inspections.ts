@@ -112,8 +112,6 @@ export const photos = pgTable(
     fileKey: text().notNull(),
     thumbnailKey: text().notNull(),
     sizeBytes: integer().notNull(),
-    width: integer().notNull(),
-    height: integer().notNull(),
     takenAt: instant().notNull(),
   },
   (table) => [

@@ -13,8 +13,6 @@ sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsFo
 interface NormalizedPhoto {
   image: Buffer;
   thumbnail: Buffer;
-  width: number;
-  height: number;
 }
 
 function createDecodingError(error: unknown): ApiError {
@@ -27,7 +25,7 @@ function createDecodingError(error: unknown): ApiError {
 export async function normalizePhoto(content: Buffer): Promise<NormalizedPhoto> {
   try {
     // The default, `failOn: 'warning'`, refuses readable JPEGs from some phone cameras.
-    const { data: image, info } = await sharp(content, {
+    const image = await sharp(content, {
       autoOrient: true,
       failOn: 'error',
       limitInputPixels: MAX_PHOTO_PIXELS,
@@ -35,11 +33,11 @@ export async function normalizePhoto(content: Buffer): Promise<NormalizedPhoto> 
       .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, RESIZE_OPTIONS)
       .flatten({ background: 'white' })
       .jpeg()
-      .toBuffer({ resolveWithObject: true });
+      .toBuffer();
     const thumbnail = await sharp(image)
       .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, RESIZE_OPTIONS)
       .toBuffer();
-    return { image, thumbnail, width: info.width, height: info.height };
+    return { image, thumbnail };
   } catch (error) {
     throw createDecodingError(error);
   }

@@ -39,7 +39,7 @@ export async function storePhoto(
     );
   }
 
-  const { image, thumbnail, width, height } = await normalizePhoto(content);
+  const { image, thumbnail } = await normalizePhoto(content);
   // Files first: a crash can leave a file without a row, but never a row without its files.
   const [fileKey, thumbnailKey] = await Promise.all([
     photoStorage.writeFile(image),
@@ -55,8 +55,6 @@ export async function storePhoto(
       fileKey,
       thumbnailKey,
       sizeBytes: image.length,
-      width,
-      height,
       takenAt: toTimestamp(takenAt),
     })
     .onConflictDoNothing();

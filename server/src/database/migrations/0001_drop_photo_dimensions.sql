@@ -1,0 +1,2 @@
+ALTER TABLE "photos" DROP COLUMN "width";--> statement-breakpoint
+ALTER TABLE "photos" DROP COLUMN "height";
