@@ -6,8 +6,8 @@ import { useUnreadAlertCount } from '../hooks/notifications/useUnreadAlertCount'
 import { FIXED_COLORS } from '../theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { createStylesHook, useColors } from '../theme/useTheme';
-import { UnreadBadge } from './UnreadBadge';
 import type { Section } from './sections';
+import { UnreadBadge } from './UnreadBadge';
 
 /** Five labels share the tab bar's width, so they follow the system text size only this far. */
 export const MAX_TAB_FONT_SCALE = 1.2;

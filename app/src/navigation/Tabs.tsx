@@ -9,9 +9,9 @@ import DashboardScreen from '../screens/Dashboard/DashboardScreen';
 import ProjectDetailScreen from '../screens/ProjectDetail/ProjectDetailScreen';
 import ProjectsScreen from '../screens/Projects/ProjectsScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
+import type { ProjectsStackParams, TabParams } from './routes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
-import type { ProjectsStackParams, TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ProjectsStackParams>();

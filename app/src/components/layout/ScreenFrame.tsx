@@ -7,10 +7,10 @@ import { FIXED_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { Column } from '../ui/Flex';
-import { PhoneHeader } from './PhoneHeader';
-import { WideHeader } from './WideHeader';
 import type { HeaderProps } from './headerProps';
+import { PhoneHeader } from './PhoneHeader';
 import { type ScreenLayoutOptions, useScreenLayout } from './useScreenLayout';
+import { WideHeader } from './WideHeader';
 
 export interface ScreenFrameProps extends HeaderProps, ScreenLayoutOptions {
   /** A bar fixed under the content and above the keyboard. */

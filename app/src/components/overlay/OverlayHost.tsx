@@ -1,12 +1,12 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { Toast } from './Toast';
 import {
   type OverlayEntry,
   type OverlayRegistry,
   OverlayRegistryContext,
   type ToastMessage,
 } from './overlayRegistry';
+import { Toast } from './Toast';
 
 /**
  * Shows every sheet, dialog and toast. They share one Modal, because iOS refuses to present a

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useId } from 'react';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { useOverlayRegistry } from './overlayRegistry';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 interface ConfirmOptions extends Pick<SheetPanelProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   message: string;

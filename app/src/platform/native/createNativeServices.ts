@@ -1,18 +1,18 @@
 import { getAdapter } from 'axios';
 import notifyKit from 'react-native-notify-kit';
 import type { PlatformServices } from '../PlatformServices';
-import { NativeDateInput } from './NativeDateInput';
-import { NativeQrScanner } from './NativeQrScanner';
 import { createNativeInstanceCoordinator } from './createNativeInstanceCoordinator';
 import { createNativeKeyValueStore } from './createNativeKeyValueStore';
 import { createNativePushGateway } from './createNativePushGateway';
 import { createNativeTokenStore } from './createNativeTokenStore';
+import { NativeDateInput } from './NativeDateInput';
 import { createNativeConnectivity, nativeHaptics, nativeLinkHandler } from './nativeDevice';
 import { nativeDeviceClock } from './nativeDeviceClock';
 import { nativeFileDownloader } from './nativeFileDownloader';
 import { nativeLocationProvider } from './nativeLocationProvider';
 import { nativePhotoCapture } from './nativePhotoCapture';
 import { nativePhotoFileStore } from './nativePhotoFileStore';
+import { NativeQrScanner } from './NativeQrScanner';
 
 /**
  * Call this once, while the entry file loads: Android delivers notification events without

@@ -3,8 +3,8 @@ import { AppState, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { check, request } from 'react-native-permissions';
 import { useCameraDevice } from 'react-native-vision-camera';
-import { NativeQrScanner } from './NativeQrScanner';
 import { nativePhotoCapture } from './nativePhotoCapture';
+import { NativeQrScanner } from './NativeQrScanner';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({

@@ -4,8 +4,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { requestMultiple } from 'react-native-permissions';
-import { NativeDateInput } from './NativeDateInput';
 import { createNativeInstanceCoordinator } from './createNativeInstanceCoordinator';
+import { NativeDateInput } from './NativeDateInput';
 import { createNativeConnectivity, nativeLinkHandler } from './nativeDevice';
 import { nativeLocationProvider } from './nativeLocationProvider';
 

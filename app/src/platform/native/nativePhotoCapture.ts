@@ -7,8 +7,8 @@ import {
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { PlatformError, type PlatformErrorCode } from '../PlatformError';
 import type { CameraFailure, PhotoCapture } from '../camera';
+import { PlatformError, type PlatformErrorCode } from '../PlatformError';
 import { requestCameraAccess } from './cameraPermission';
 
 /** A quality below 1 makes the picker re-encode every photo, which also converts HEIC to JPEG. */

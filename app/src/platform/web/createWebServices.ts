@@ -1,15 +1,15 @@
 import axios from 'axios';
 import type { PlatformServices } from '../PlatformServices';
 import type { TokenStore } from '../storage';
-import { WebDateInput } from './WebDateInput';
-import { WebQrScanner } from './WebQrScanner';
 import { createIndexedDbStore } from './createIndexedDbStore';
 import { createWebInstanceCoordinator } from './createWebInstanceCoordinator';
 import { createWebPhotoCapture } from './createWebPhotoCapture';
 import { createWebPhotoFileStore } from './createWebPhotoFileStore';
 import { createWebPushGateway } from './createWebPushGateway';
+import { WebDateInput } from './WebDateInput';
 import { webConnectivity, webHaptics, webLinkHandler, webLocationProvider } from './webDevice';
 import { webFileDownloader } from './webFileDownloader';
+import { WebQrScanner } from './WebQrScanner';
 
 /** The server sets and clears an HttpOnly cookie, which scripts cannot access. */
 const cookieTokenStore: TokenStore = {

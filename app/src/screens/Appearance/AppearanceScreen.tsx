@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { RadioGroup } from '../../components/form/RadioGroup';
-import { Screen } from '../../components/layout/Screen';
 import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
+import { Screen } from '../../components/layout/Screen';
 import { Card } from '../../components/ui/Card';
 import { selectAppearance, setAppearance, useAppDispatch, useAppSelector } from '../../store';
 import { APPEARANCE_OPTIONS } from './appearanceOptions';

@@ -1,8 +1,8 @@
 import { formatCount, NOTIFICATION_KINDS, type NotificationKind } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { SwitchRow } from '../../components/form/SwitchRow';
-import { Screen } from '../../components/layout/Screen';
 import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
+import { Screen } from '../../components/layout/Screen';
 import { NOTIFICATION_KIND_ICONS } from '../../components/notifications/notificationKindIcons';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { RowGroup } from '../../components/ui/RowGroup';

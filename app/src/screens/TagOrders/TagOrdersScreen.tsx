@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Screen } from '../../components/layout/Screen';
 import { SETTINGS_BREADCRUMBS } from '../../components/layout/headerProps';
+import { Screen } from '../../components/layout/Screen';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';

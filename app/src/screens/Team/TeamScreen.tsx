@@ -1,7 +1,7 @@
 import type { Invite, Member } from '@putlog/domain';
 import { type ReactNode, useState } from 'react';
-import { ListScreen } from '../../components/layout/ListScreen';
 import type { HeaderAction } from '../../components/layout/headerProps';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Sheet } from '../../components/overlay/Sheet';
 import { ReadOnlyBanner } from '../../components/status/SubscriptionBanner';
 import { Banner } from '../../components/ui/Banner';
@@ -13,11 +13,11 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { getErrorMessage, selectTimeContext, selectWriteAccess, useAppSelector } from '../../store';
+import { describeInvite } from './describeInvite';
 import { InviteForm } from './InviteForm';
 import { InviteSheet } from './InviteSheet';
 import { MEMBER_COLUMNS, MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
-import { describeInvite } from './describeInvite';
 import { useTeam } from './useTeam';
 
 type OpenSheet =

@@ -1,7 +1,7 @@
 import { MIME_TYPE_BY_FILE_FORMAT } from '@putlog/domain';
 import axios from 'axios';
-import type { PlatformServices } from '../../platform/PlatformServices';
 import type { DownloadRequest } from '../../platform/download';
+import type { PlatformServices } from '../../platform/PlatformServices';
 import { parseErrorBody, toFailure } from '../errors';
 import type { FileRequest } from './downloadRequests';
 

@@ -5,8 +5,8 @@ import {
   type ScaffoldNotification,
   type TimeContext,
 } from '@putlog/domain';
-import type { PlatformServices } from '../../platform/PlatformServices';
 import type { DeviceNotification } from '../../platform/notifications';
+import type { PlatformServices } from '../../platform/PlatformServices';
 import { EMPTY_ANNOUNCEMENT_LOG, updateAnnouncementLog } from './announcementLog';
 import { getDueKey, MAX_REMINDER_COUNT, planReminders, type ReminderSource } from './planReminders';
 

@@ -21,8 +21,8 @@ import { scaffoldRequests } from '../../services/api/scaffoldRequests';
 import { tagRequests } from '../../services/api/tagRequests';
 import type { AsyncAppThunk } from '../AppThunk';
 import { refreshSnapshot } from './refreshSnapshot';
-import { selectConfirmedScaffold } from './snapshotSelectors';
 import { type ChangedRows, recordChange } from './snapshotPersistence';
+import { selectConfirmedScaffold } from './snapshotSelectors';
 
 function sendWrite<Body>(
   request: ApiRequest<Body>,
