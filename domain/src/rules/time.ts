@@ -1,5 +1,4 @@
-import { TZDateMini } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
+import { TZDateMini, tzOffset } from '@date-fns/tz';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -18,9 +17,15 @@ export function toZonedDate(instant: Instant, timeZone: string): Date {
   return new TZDateMini(new Date(instant).getTime(), timeZone);
 }
 
+/** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
+export function getLocalDateTime(instant: Instant, timeZone: string): string {
+  const date = new Date(instant);
+  return toTimestamp(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS).slice(0, 16);
+}
+
 /** Returns the calendar date of `instant` in `timeZone` as `YYYY-MM-DD`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return lightFormat(toZonedDate(instant, timeZone), 'yyyy-MM-dd');
+  return getLocalDateTime(instant, timeZone).slice(0, 10);
 }
 
 export function addLocalDays(localDate: string, dayCount: number): string {

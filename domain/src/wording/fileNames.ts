@@ -1,6 +1,5 @@
-import type { Instant } from '../rules/time';
+import { getLocalDateTime, type Instant } from '../rules/time';
 import type { DateRange, FileFormat, RegisterFormat, TagSheetQuery } from '../schemas/download';
-import { formatZonedTime } from './time';
 
 /** At 4 bytes per code point, this leaves 75 of a file name's 255 bytes for dates and suffixes. */
 const MAX_SUBJECT_LENGTH = 45;
@@ -24,7 +23,7 @@ function createFileName(
 }
 
 function formatFileTime(instant: Instant, timeZone: string): string {
-  return formatZonedTime(instant, timeZone, 'yyyy-MM-dd_HH-mm');
+  return getLocalDateTime(instant, timeZone).replace('T', '_').replace(':', '-');
 }
 
 /** `sequenceNumber` counts through the whole archive, so no two names can collide. */
