@@ -121,8 +121,6 @@ CREATE TABLE "photos" (
 	"file_key" text NOT NULL,
 	"thumbnail_key" text NOT NULL,
 	"size_bytes" integer NOT NULL,
-	"width" integer NOT NULL,
-	"height" integer NOT NULL,
 	"taken_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "photos_pkey" PRIMARY KEY("inspection_id","company_id","id")
 );

@@ -1,2 +1,0 @@
-ALTER TABLE "photos" DROP COLUMN "width";--> statement-breakpoint
-ALTER TABLE "photos" DROP COLUMN "height";
