@@ -132,7 +132,7 @@ for (const [role, tag] of [
 
       await page.goto(`/projects/${scaffold.projectId}`);
       if (isMobile) await getControl(page, 'More actions').click();
-      await getControl(page, 'Download register').click();
+      await getControl(page, /^Download register/).click();
       await expect(page.getByText('2 inspections')).toBeVisible();
       await page.getByRole('radio', { name: 'CSV' }).click();
       const projectRegister = await downloadFile(page, 'Download CSV');

@@ -18,6 +18,11 @@ test(
         title: 'Riverside Block A',
       },
       { link: /^S-01/, path: `/scaffolds/${scaffold.id}`, title: 'S-01' },
+      {
+        link: 'Riverside Block A',
+        path: `/projects/${scaffold.projectId}`,
+        title: 'Riverside Block A',
+      },
       { link: 'Team', path: '/team', title: 'Team' },
       { link: 'Settings', path: '/settings', title: 'Settings' },
       { link: 'Alerts', path: '/alerts', title: 'Alerts' },
@@ -26,6 +31,8 @@ test(
       await expect(page).toHaveURL(path);
       await expect(page).toHaveTitle(`${title} · Putlog`);
       await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
+      const sectionName = /^\/(projects|scaffolds)/.test(path) ? 'Projects' : title;
+      await expect(page.locator('[aria-current=page]')).toHaveAccessibleName(sectionName);
     }
 
     for (const step of steps.slice(1)) {

@@ -1,4 +1,3 @@
-import { findFocusedRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../components/layout/NotFoundScreen';
@@ -45,7 +44,7 @@ export function RootNavigator({ userId }: { userId: string | null }): ReactNode 
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       layout={({ state, children }) => (
         <Row flex={1} align="stretch">
-          {hasSidebar && <Sidebar activeScreenName={findFocusedRoute(state)?.name} />}
+          {hasSidebar && <Sidebar activeRoute={state.routes[state.index]} />}
           <Column role="main" flex={1}>
             {children}
           </Column>

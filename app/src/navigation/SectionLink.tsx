@@ -40,7 +40,6 @@ export function SectionLink({
       shouldPop={shouldPop}
       aria-label={hasBadge ? `${screen}, ${unreadCount} unread` : screen}
       aria-current={isActive ? 'page' : undefined}
-
       style={[styles[variant], isActive && (isTab ? styles.activeTab : styles.activeSidebar)]}
     >
       <Icon name={isActive ? activeIcon : icon} size={isTab ? 22 : 20} color={color} />

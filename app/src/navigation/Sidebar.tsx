@@ -1,4 +1,8 @@
-import { usePreventRemoveContext } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  type Route,
+  usePreventRemoveContext,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +21,9 @@ import { isSectionActive, SECTIONS } from './sections';
 
 const SIDEBAR_WIDTH = 248;
 
-export function Sidebar({ activeScreenName }: { activeScreenName: string | undefined }): ReactNode {
+export function Sidebar({ activeRoute }: { activeRoute: Route<string> | undefined }): ReactNode {
+  const activeScreenName =
+    activeRoute && (getFocusedRouteNameFromRoute(activeRoute) ?? activeRoute.name);
   const insets = useSafeAreaInsets();
   const userName = useAppSelector(selectUser)?.name ?? '';
   const companyName = useAppSelector(selectCompany)?.name;

@@ -1,5 +1,5 @@
 import type { IconName } from '../components/ui/Icon';
-import type { RootStackParams, ScreenName } from './routes';
+import type { RootStackParams, TabParams } from './routes';
 
 export interface Section {
   screen: 'Dashboard' | 'Projects' | 'Alerts' | 'Tags' | 'Team' | 'Billing' | 'Settings';
@@ -7,7 +7,7 @@ export interface Section {
   activeIcon: IconName;
   isManagerOnly?: boolean;
   /** Further screens on which the section is highlighted. */
-  childScreens?: readonly (ScreenName | keyof RootStackParams)[];
+  childScreens?: readonly (keyof RootStackParams | keyof TabParams)[];
 }
 
 /** The sidebar lists every section; the tab bar lists those that both roles have. */
@@ -23,7 +23,7 @@ export const SECTIONS: readonly Section[] = [
     icon: 'business-outline',
     activeIcon: 'business',
     childScreens: [
-      'ProjectDetail',
+      'ProjectsTab',
       'NewProject',
       'EditProject',
       'ScaffoldDetail',

@@ -5,7 +5,11 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import type { Destination } from './routes';
+
+/** Returning to the tabs would overwrite a browser history entry, so the web pushes new ones. */
+const IS_WEB = Platform.OS === 'web';
 
 /** Returns the root stack route that shows `destination`, through its nested navigators. */
 function getRootRoute({ screen, params }: Destination): { name: string; params?: object } {
@@ -20,7 +24,7 @@ function getRootRoute({ screen, params }: Destination): { name: string; params?:
         name: 'Tabs',
         params: {
           screen: 'ProjectsTab',
-          params: { screen, params, pop: true, initial: screen === 'Projects' },
+          params: { screen, params, pop: true, initial: IS_WEB || screen === 'Projects' },
         },
       };
     default:
@@ -30,7 +34,7 @@ function getRootRoute({ screen, params }: Destination): { name: string; params?:
 
 /**
  * With `shouldPop` true the action closes the current screen, and with false it closes none. By
- * default only the tabs and Sign in are returned to.
+ * default only Sign in and the phone's tabs are returned to.
  */
 export function createNavigateAction(
   destination: Destination,
@@ -39,7 +43,7 @@ export function createNavigateAction(
   const { name, params } = getRootRoute(destination);
   if (shouldPop) return StackActions.popTo(name, params);
   return CommonActions.navigate(name, params, {
-    pop: shouldPop ?? (name === 'Tabs' || name === 'SignIn'),
+    pop: shouldPop ?? ((name === 'Tabs' && !IS_WEB) || name === 'SignIn'),
   });
 }
 
@@ -63,7 +67,7 @@ export function useNavigate(): Navigator {
       navigate: (destination) => navigation.dispatch(createNavigateAction(destination)),
       replace: (destination) => {
         const { name, params } = getRootRoute(destination);
-        if (name === 'Tabs') popTo(destination);
+        if (name === 'Tabs' && !IS_WEB) popTo(destination);
         else navigation.dispatch(StackActions.replace(name, params));
       },
       goBack: (fallback = { screen: 'Dashboard' }) => {

@@ -22,7 +22,11 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   useUnsavedChangesGuard(form.hasUnsavedChanges);
   return (
-    <Screen {...screenProps} footer={<FormFooter form={form} submitLabel={submitLabel} />}>
+    <Screen
+      leading="close"
+      {...screenProps}
+      footer={<FormFooter form={form} submitLabel={submitLabel} />}
+    >
       {!isAllowedWhileReadOnly && <ReadOnlyBanner />}
       {children}
     </Screen>

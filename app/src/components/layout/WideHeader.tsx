@@ -10,6 +10,7 @@ import type { HeaderProps } from './headerProps';
 export function WideHeader({
   title,
   caption,
+  leading,
   breadcrumbs,
   actions = [],
   wideAccessory,
@@ -26,7 +27,7 @@ export function WideHeader({
                     /
                   </Text>
                 )}
-                <Touchable to={to} shouldPop style={styles.breadcrumb}>
+                <Touchable to={to} shouldPop={leading === 'close'} style={styles.breadcrumb}>
                   <Text variant="label" tone="primary" numberOfLines={1}>
                     {label}
                   </Text>

@@ -14,7 +14,7 @@ export interface Breadcrumb {
 export interface HeaderProps {
   title: string;
   caption?: string;
-  /** The start of the phone header. Tab roots use `logo`. */
+  /** The start of the phone header. Tab roots use `logo`. With `close`, a breadcrumb closes the screen. */
   leading?: 'logo' | 'back' | 'close';
   /** Shown on a wide screen. Back opens the last one when there is no earlier screen. */
   breadcrumbs?: readonly Breadcrumb[];

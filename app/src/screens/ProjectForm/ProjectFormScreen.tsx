@@ -30,7 +30,7 @@ import { projectFormSchema } from './projectFormSchema';
 function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: string }): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { replace } = useNavigate();
+  const { popTo, replace } = useNavigate();
   const form = useSchemaForm({
     schema: projectFormSchema,
     defaultValues: {
@@ -46,7 +46,7 @@ function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: stri
       dispatch(project ? updateProject(project.id, changes) : createProject(request)),
     onSuccess: ({ id: projectId }) => {
       showToast(project ? 'Project saved' : 'Project added');
-      replace(
+      (project ? popTo : replace)(
         tagCode === undefined
           ? { screen: 'ProjectDetail', params: { projectId } }
           : { screen: 'NewScaffold', params: { projectId, tagCode } },
@@ -59,7 +59,6 @@ function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: stri
       form={form}
       title={project ? 'Edit project' : 'New project'}
       caption={project?.name}
-      leading="close"
       breadcrumbs={getProjectBreadcrumbs(project)}
       submitLabel="Save project"
     >

@@ -71,7 +71,7 @@ function TagReplacementForm({
           ? `Replace the tag on ${scaffold.ref}?`
           : `Link this tag to ${scaffold.ref}?`,
         subtitle: project.name,
-        message: `${currentTagId ? `${formatCurrentTag(scaffold)} will be retired for good. ` : ''}${formatTagCode(values.newTagCode)} will show this scaffold and its whole history.`,
+        message: `${currentTagId ? `${formatCurrentTag(scaffold)} will be retired for good.\n` : ''}${formatTagCode(values.newTagCode)} will show this scaffold and its whole history.`,
         confirmLabel: actionLabel,
       }),
     onSubmit: (values) => dispatch(replaceTag({ ...values, scaffoldId, currentTagId })),
@@ -86,7 +86,6 @@ function TagReplacementForm({
       form={form}
       title={actionLabel}
       {...getScaffoldHeaderProps(project, scaffold)}
-      leading="close"
 
       submitLabel="Continue"
     >

@@ -76,7 +76,6 @@ export default function NewScaffoldScreen({ route }: ScreenProps<'NewScaffold'>)
     <FormScreen
       form={form}
       title="New scaffold"
-      leading="close"
       breadcrumbs={getProjectBreadcrumbs(initialProject)}
       submitLabel="Save scaffold"
     >
