@@ -76,6 +76,18 @@ describe('scanning', () => {
     expect(await getInspections(manager, scaffold)).toMatchObject([{ lat: null, lng: null }]);
   });
 
+  it('warns on the scaffold when an Unsafe result was left as a draft', async () => {
+    await renderApp(phone);
+    await openScaffold();
+    await pressControl('New inspection');
+    await pressControl('Unsafe');
+    await pressControl('Close');
+
+    expect(
+      await screen.findByText('Your Unsafe inspection of S-01 is not saved yet'),
+    ).toBeOnTheScreen();
+  });
+
   it('looks up and navigates once for 30 frames, and scans again after Back', async () => {
     const tagCode = scaffold.currentTagCode;
     await renderApp(phone);
@@ -255,4 +267,15 @@ it.each([
 
   await screen.findByText('S-01 was marked Unsafe');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('replaces the warning of an alert whose scaffold was dismantled', async () => {
+  await recordInspection(server, manager, scaffold, { result: 'unsafe' });
+  await manager.post(`/scaffolds/${scaffold.id}/dismantle`);
+  await renderApp(phone);
+
+  await pressControl(/^Alerts/);
+
+  await screen.findByText('It has since been dismantled.');
+  expect(screen.queryByText(/Do not use until/)).toBeNull();
 });

@@ -1,25 +1,39 @@
+import { isUseProhibited, STATUS_LABELS } from '@putlog/domain';
 import type { ReactNode } from 'react';
-import { selectResumableDrafts, selectScaffold, useAppSelector } from '../../store';
+import { type Draft, selectResumableDrafts, selectScaffold, useAppSelector } from '../../store';
 import { Banner } from '../ui/Banner';
 
-/** Offers the newest unsaved inspection, of `scaffoldId` or of any scaffold. */
+function hasProhibitingResult({ values: { result } }: Draft): boolean {
+  return result !== null && isUseProhibited(result);
+}
+
+/**
+ * Offers an unsaved inspection of `scaffoldId`, or of any scaffold: the newest one that would
+ * prohibit use, or else the newest.
+ */
 export function DraftBanner({ scaffoldId }: { scaffoldId?: string }): ReactNode {
-  const scaffold = useAppSelector((state) =>
-    selectResumableDrafts(state)
-      .filter((draft) => scaffoldId === undefined || draft.scaffoldId === scaffoldId)
-      .map((draft) => selectScaffold(state, draft.scaffoldId))
-      .find(Boolean),
-  );
+  const draft = useAppSelector((state) => {
+    const drafts = selectResumableDrafts(state).filter(
+      (candidate) =>
+        (scaffoldId ?? candidate.scaffoldId) === candidate.scaffoldId &&
+        selectScaffold(state, candidate.scaffoldId),
+    );
+    return drafts.find(hasProhibitingResult) ?? drafts[0];
+  });
+  const scaffold = useAppSelector((state) => draft && selectScaffold(state, draft.scaffoldId));
+  if (!draft || !scaffold) return null;
+
+  const { result } = draft.values;
+  const isProhibiting = hasProhibitingResult(draft);
   return (
-    scaffold && (
-      <Banner
-        icon="create-outline"
-        title={`Your inspection of ${scaffold.ref} is not saved yet`}
-        action={{
-          label: 'Continue',
-          to: { screen: 'NewInspection', params: { scaffoldId: scaffold.id } },
-        }}
-      />
-    )
+    <Banner
+      icon="create-outline"
+      tone={isProhibiting ? 'danger' : 'primary'}
+      title={`Your ${result && isProhibiting ? `${STATUS_LABELS[result]} ` : ''}inspection of ${scaffold.ref} is not saved yet`}
+      action={{
+        label: 'Continue',
+        to: { screen: 'NewInspection', params: { scaffoldId: scaffold.id } },
+      }}
+    />
   );
 }

@@ -18,6 +18,7 @@ import {
   useAppSelector,
 } from '../../store';
 import { ChecklistCard } from './ChecklistCard';
+import { JobTitleCard } from './JobTitleCard';
 import { LocationNote } from './LocationNote';
 import { NotesCard } from './NotesCard';
 import { PhotosCard } from './PhotosCard';
@@ -46,6 +47,7 @@ export const InspectionForm = memo(function InspectionForm({
     onSaved,
   });
   const { values, updatedAt } = form.draft;
+  const areNotesFirst = values.result === 'unsafe';
   const [restoredAt, setRestoredAt] = useState(updatedAt);
   // The restored draft has been discarded, or saved in another tab.
   if (updatedAt === null && restoredAt !== null) setRestoredAt(null);
@@ -71,7 +73,6 @@ export const InspectionForm = memo(function InspectionForm({
       title="New inspection"
       {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-
       actions={
         updatedAt === null
           ? []
@@ -96,11 +97,13 @@ export const InspectionForm = memo(function InspectionForm({
         />
       )}
       {scaffold.lastInspection && <PreviousFindings inspection={scaffold.lastInspection} />}
+      <JobTitleCard form={form} />
       <ResultPicker
         value={values.result}
         error={form.getFieldError('result')}
         onChange={(result) => form.updateValues({ result })}
       />
+      {areNotesFirst && <NotesCard form={form} />}
       <ChecklistCard
         value={values.checklist}
         onChange={(checklist) => form.updateValues({ checklist })}
@@ -110,7 +113,7 @@ export const InspectionForm = memo(function InspectionForm({
         isCapturing={form.isCapturing}
         onCapture={form.capturePhotos}
       />
-      <NotesCard form={form} />
+      {!areNotesFirst && <NotesCard form={form} />}
       <LocationNote location={location} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { TextField, type TextFieldProps } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { type DraftValues, selectUser, selectWasJobTitleAsked, useAppSelector } from '../../store';
+import type { DraftValues } from '../../store';
 import type { InspectionFormState } from './useInspectionForm';
 
 type TextFieldName = Exclude<keyof DraftValues, 'result' | 'checklist'>;
@@ -10,9 +10,6 @@ type TextFieldName = Exclude<keyof DraftValues, 'result' | 'checklist'>;
 export function NotesCard({ form }: { form: InspectionFormState }): ReactNode {
   const { values } = form.draft;
   const [isExpanded, setIsExpanded] = useState(false);
-  const shouldAskJobTitle = useAppSelector(
-    (state) => !selectUser(state)?.jobTitle && !selectWasJobTitleAsked(state),
-  );
   const hasActionFields =
     isExpanded ||
     (values.result ?? 'safe') !== 'safe' ||
@@ -55,15 +52,6 @@ export function NotesCard({ form }: { form: InspectionFormState }): ReactNode {
           variant="text"
           size="large"
           onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {shouldAskJobTitle && (
-        <TextField
-          label="Your job title"
-          isOptional
-          hint="Asked once. You can change it in Settings."
-          autoComplete="organization-title"
-          {...getFieldProps('inspectorJobTitle')}
         />
       )}
     </Card>

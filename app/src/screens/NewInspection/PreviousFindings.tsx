@@ -21,6 +21,7 @@ export function PreviousFindings({ inspection }: { inspection: InspectionSummary
   return (
     <Banner
       icon="time-outline"
+      tone={result === 'safe' ? 'primary' : 'danger'}
       title={`Last time: ${STATUS_LABELS[result]}, ${time}`}
       message={findings || undefined}
     />

@@ -64,7 +64,6 @@ export function SavedConfirmation({
       title="Inspection saved"
       {...getScaffoldHeaderProps(project, scaffold)}
       leading="close"
-
       footer={
         <Row gap="sm" isWrapping>
           <Button

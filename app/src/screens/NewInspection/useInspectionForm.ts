@@ -66,9 +66,9 @@ export function useInspectionForm({
   const issues = inspectionFormSchema.safeParse(draft.values).error?.issues ?? [];
   const shownIssues = shouldShowIssues ? issues : [];
 
-  function showFailure(error: unknown): void {
+  function showFailure(error: unknown, suffix = ''): void {
     haptics.signalError();
-    setFailureMessage(getErrorMessage(error));
+    setFailureMessage(getErrorMessage(error) + suffix);
   }
 
   async function confirmUntickedItems(): Promise<boolean> {
@@ -105,7 +105,7 @@ export function useInspectionForm({
     errorMessage:
       failureMessage ??
       (shownIssues.some(({ path }) => path[0] !== 'result')
-        ? 'Check the notes marked above.'
+        ? 'Check the fields marked above.'
         : undefined),
     updateValues: (values) => dispatch(updateDraft(scaffoldId, values)),
     getFieldError: (name) => shownIssues.find(({ path }) => path[0] === name)?.message,
@@ -123,7 +123,9 @@ export function useInspectionForm({
       setFailureMessage(undefined);
       if (draft.values.result === null) onResultMissing();
       if (issues.length > 0) return;
-      void saveDraft().catch(showFailure);
+      const suffix =
+        draft.values.result === 'unsafe' ? ' Close the scaffold and phone the office.' : '';
+      void saveDraft().catch((error: unknown) => showFailure(error, suffix));
     },
   };
 }
