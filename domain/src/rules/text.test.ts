@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { assertProperty } from '../../test/arbitraries';
 import {
+  createReferenceMatcher,
   createSearchMatcher,
   getReferenceKey,
   normalizeSearchText,
@@ -28,6 +29,18 @@ it.each([
   const text = normalizeSearchText('St John’s Café S–01 100% 🚧');
   expect(createSearchMatcher(query)(text)).toBe(isMatchExpected);
 });
+
+it.each(['s1', 'S01', ' s-1 ', 's 001'])(
+  'matches only S-01 and S1 for the reference %j',
+  (query) => {
+    const references = ['S-01', 'S1 North', 'S-10', 'LS-01', 'T-01'];
+    const isMatch = createReferenceMatcher(query);
+    expect(references.filter((reference) => isMatch(normalizeSearchText(reference)))).toEqual([
+      'S-01',
+      'S1 North',
+    ]);
+  },
+);
 
 it('sorts references by the value of their numbers', () => {
   assertProperty(fc.array(fc.nat()), (numbers) => {

@@ -21,6 +21,18 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   return (normalizedText) => terms.every((term) => normalizedText.includes(term));
 }
 
+/**
+ * Returns a predicate that accepts normalised text starting with the reference `query`, whatever
+ * its separator and leading zeros: `s1` finds S-01.
+ */
+export function createReferenceMatcher(query: string): (normalizedText: string) => boolean {
+  const [, letters, digits] =
+    /^([a-z]+)\W*(\d{1,9})$/.exec(normalizeSearchText(query).trim()) ?? [];
+  if (letters === undefined) return () => false;
+  const pattern = new RegExp(`^${letters}\\W*0*${Number(digits)}(?!\\d)`);
+  return (normalizedText) => pattern.test(normalizedText);
+}
+
 export function compareCodeUnits(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }

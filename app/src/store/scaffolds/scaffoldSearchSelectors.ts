@@ -1,4 +1,9 @@
-import { createSearchMatcher, normalizeSearchText, normalizeTagCode } from '@putlog/domain';
+import {
+  createReferenceMatcher,
+  createSearchMatcher,
+  normalizeSearchText,
+  normalizeTagCode,
+} from '@putlog/domain';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
 import { type ScaffoldItem, selectScaffoldItems } from './scaffoldItemSelectors';
@@ -19,11 +24,13 @@ export const selectMatchingScaffoldItems = createSelector(
   [selectScaffoldItems, selectSearchTexts, (_state: RootState, query: string) => query],
   (items, searchTexts, query) => {
     const isMatch = createSearchMatcher(query);
+    const isReferenceMatch = createReferenceMatcher(query);
     const codeFragment = normalizeTagCode(query);
     const isCodeSearch = codeFragment.length >= MIN_TAG_CODE_FRAGMENT_LENGTH;
     return items.filter(
       ({ scaffold }, index) =>
         isMatch(searchTexts[index] ?? '') ||
+        isReferenceMatch(searchTexts[index] ?? '') ||
         (isCodeSearch && scaffold.currentTagCode?.includes(codeFragment)),
     );
   },
