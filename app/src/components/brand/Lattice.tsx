@@ -29,7 +29,6 @@ export const Lattice = memo(function Lattice({
         <Defs>
           <Pattern
             id={patternId}
-
             width={TILE_WIDTH}
             height={TILE_HEIGHT}
             patternUnits="userSpaceOnUse"

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '../../theme/colors';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -28,11 +28,11 @@ export function Toast({ message, onTimeout }: ToastProps): ReactNode {
   }, [message, onTimeout]);
 
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.xxl }]}>
       <Row
         role="alert"
         gap="sm"
-        style={[styles.toast, { backgroundColor: colors[isDanger ? 'danger' : 'primary'].fill }]}
+        style={[styles.toast, { backgroundColor: colors[isDanger ? 'danger' : 'neutral'].fill }]}
       >
         <Icon name={isDanger ? 'alert-circle' : 'checkmark'} color={FIXED_COLORS.white} />
         <Text variant="strong" color={FIXED_COLORS.white}>

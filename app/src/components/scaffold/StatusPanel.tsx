@@ -46,7 +46,7 @@ function getStatusReason(
   if (!lastInspection) return 'Not inspected yet';
   const inspectionTime = formatRelativeDateTime(lastInspection.inspectedAt, context);
   return assessment.status === lastInspection.result
-    ? joinPhrases([lastInspection.comments || 'Inspected', inspectionTime])
+    ? joinPhrases([lastInspection.comments, `Inspected ${inspectionTime}`])
     : `Last result: ${STATUS_LABELS[lastInspection.result]}, ${inspectionTime}`;
 }
 

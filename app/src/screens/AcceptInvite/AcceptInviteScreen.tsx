@@ -69,7 +69,6 @@ export default function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'
       <FormTextField
         form={form}
         name="name"
-
         hint="Shown on your inspection reports"
         {...NAME_INPUT_PROPS}
       />

@@ -43,13 +43,7 @@ export default function BillingScreen(): ReactNode {
   }, [dispatch, isSnapshotOutdated]);
 
   return (
-    <Screen
-      title="Billing"
-      caption={company?.name}
-
-      isFullWidth
-      onRefresh={refetch}
-    >
+    <Screen title="Billing" caption={company?.name} isFullWidth onRefresh={refetch}>
       <SyncBanner />
       <TwoColumns leftShare={0.5}>
         {subscription ? (

@@ -32,7 +32,7 @@ function countDueByDay(
   const dueTimes = items.flatMap(({ scaffold, assessment }) =>
     assessment.status === 'expired' ? [] : (scaffold.nextDueAt ?? []),
   );
-  return Array.from({ length: DAY_COUNT }, (_, dayOffset) => {
+  return Array.from({ length: DAY_COUNT + 1 }, (_, dayOffset) => {
     const start = getDayStart(dayOffset);
     const end = getDayStart(dayOffset + 1);
     return {
@@ -55,7 +55,6 @@ export function DueChartCard(): ReactNode {
         accessible
         role="img"
         aria-label={days.map(({ label, count }) => `${label}: ${count}`).join(', ')}
-        gap="xs"
         align="flex-end"
         style={styles.chart}
       >
@@ -80,7 +79,7 @@ export function DueChartCard(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   chart: { minHeight: MAX_BAR_HEIGHT + 40 },
   bar: {
-    width: '76%',
+    width: '70%',
     borderTopLeftRadius: 6,
     borderTopRightRadius: 6,
     backgroundColor: colors.primary.marker,

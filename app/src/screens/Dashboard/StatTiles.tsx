@@ -67,7 +67,6 @@ export function StatTiles({
             key={value}
             aria-label={`${count} ${label} ${detail}`}
             aria-pressed={isSelected}
-
             onPress={() => setFilter(isSelected ? 'attention' : value)}
             style={[
               styles.tile,

@@ -57,7 +57,6 @@ export default function InspectionDetailScreen({
             isFullWidth
             title="Inspection"
             {...getScaffoldHeaderProps(project, scaffold)}
-
             wideAccessory={reportButton}
             footer={!isWide && reportButton}
           >

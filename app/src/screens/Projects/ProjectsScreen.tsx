@@ -44,13 +44,13 @@ function getEmptyState(query: string, filter: ProjectFilter, isManager: boolean)
   return isManager
     ? {
         icon: 'business',
-        title: 'No projects yet',
+        title: 'No active projects',
         message: 'Add one for each site. There is no limit.',
-        action: { ...ADD_ACTION, label: 'Add your first project' },
+        action: { ...ADD_ACTION, label: 'Add a project' },
       }
     : {
         icon: 'business',
-        title: 'No projects yet',
+        title: 'No active projects',
         message: 'Projects appear here once a manager has added them.',
       };
 }

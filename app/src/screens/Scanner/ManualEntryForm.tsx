@@ -29,7 +29,7 @@ export function ManualEntryForm({ shouldFocus, onSubmit }: ManualEntryFormProps)
         form={form}
         name="code"
         label="Tag code"
-        hint="Printed beside the QR code on the tag"
+        hint="Printed under the QR code"
         autoFocus={shouldFocus}
         enterKeyHint="go"
         {...TAG_CODE_INPUT_PROPS}

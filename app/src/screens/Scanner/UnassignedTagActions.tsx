@@ -13,7 +13,8 @@ export function UnassignedTagActions({ tagCode }: { tagCode: string }): ReactNod
         <Banner
           icon="cloud-offline"
           title="Linking a tag needs a connection"
-          message="This tag may have been linked since your last sync. Use Find scaffold to inspect without it."
+          message="This tag may have been linked since your last sync. You can inspect without it."
+          action={{ label: 'Find scaffold', to: { screen: 'Search' } }}
         />
       )}
       <Button

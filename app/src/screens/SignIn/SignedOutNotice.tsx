@@ -17,7 +17,7 @@ export function SignedOutNotice(): ReactNode {
   if (reason === 'requested' && unsentCount === 0) return null;
   const instruction =
     reason === 'deactivated'
-      ? 'Ask a manager to reactivate it, then sign in here'
+      ? 'Ask a manager to reactivate your account, then sign in here'
       : 'Sign in again';
   return (
     <Banner

@@ -20,7 +20,7 @@ export function TagOrderList(): ReactNode {
   if (!data)
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={2} />;
   return (
-    <RowGroup title="Your company's orders">
+    <RowGroup title="Your company’s orders">
       {data.items.length === 0 && (
         <ListRow
           icon="cube-outline"

@@ -72,7 +72,6 @@ export default function TeamScreen(): ReactNode {
       <ListScreen
         title="Team"
         caption={team?.summary}
-
         actions={isWide ? [refreshAction, inviteAction] : [refreshAction]}
         items={members}
         columns={MEMBER_COLUMNS}
