@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DAY_MS, getWriteAccess } from '@putlog/domain';
+import { DAY_MS, getWriteAccess, MINUTE_MS, toTimestamp } from '@putlog/domain';
 import { expect, it } from 'vitest';
 import { addMember, getLinkToken, signUpCompany } from '../../test/accounts';
 import { getReceivedEmails } from '../../test/emails';
 import { setUpTestServer } from '../../test/testServer';
+import { runInTransaction } from '../database/connection';
+import { recordSubscriptionEvent } from '../modules/billing/recordSubscriptionEvent';
 import { createOperatorProgram } from './createOperatorProgram';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -81,6 +83,23 @@ it('sets the state and restarts a trial with set-subscription', async () => {
     isAllowed: true,
     remainingDays: 30,
   });
+});
+
+it('overrides an event dated in the future with set-subscription', async () => {
+  const { user } = await signUpCompany(server);
+  const occurredAt = toTimestamp(server.clock.now().getTime() + 4 * MINUTE_MS);
+  await runInTransaction(server.database, (transaction) =>
+    recordSubscriptionEvent(transaction, {
+      id: 'future_event',
+      companyId: user.companyId,
+      state: 'active',
+      occurredAt,
+    }),
+  );
+
+  expect(await runCommand('set-subscription', user.email, 'expired')).toBe(
+    'Test Scaffolding: expired',
+  );
 });
 
 it('prints a valid password reset link with print-reset-link', async () => {
