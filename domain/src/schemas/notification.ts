@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { timestampSchema } from './fields';
+import { inspectionResultSchema } from './findings';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
 export const NOTIFICATION_KINDS = ['upcoming', 'expired', 'unsafe', 'conflict'] as const;
@@ -22,6 +23,9 @@ const notificationSchema = z.object({
   scaffoldId: z.string(),
   scaffoldRef: z.string(),
   projectName: z.string(),
+  /** `lastResult` and `dismantledAt` are the scaffold's current values, not those at `sentAt`. */
+  lastResult: inspectionResultSchema.nullable(),
+  dismantledAt: timestampSchema.nullable(),
   dueAt: timestampSchema,
   sentAt: timestampSchema,
   readAt: timestampSchema.nullable(),

@@ -1,5 +1,6 @@
+import { isUseProhibited } from '../rules/scaffoldStatus';
 import type { NotificationKind, ScaffoldNotification } from '../schemas/notification';
-import { DO_NOT_USE_LABEL } from './labels';
+import { DO_NOT_USE_LABEL, STATUS_LABELS } from './labels';
 import { joinPhrases } from './phrases';
 import { formatCount } from './quantity';
 import { formatDateTime, type TimeContext } from './time';
@@ -23,7 +24,7 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
     tone: 'danger',
     singularPredicate: 'has expired',
     pluralPredicate: 'have expired',
-    formatDetail: (dueTime) => `${DO_NOT_USE_LABEL}. Due ${dueTime}.`,
+    formatDetail: (dueTime) => `${DO_NOT_USE_LABEL}. Was due ${dueTime}.`,
   },
   unsafe: {
     tone: 'danger',
@@ -39,28 +40,44 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
   },
 };
 
+export type NotificationFacts = Omit<ScaffoldNotification, 'id' | 'sentAt' | 'readAt'>;
+
 interface NotificationDescription {
-  tone: NotificationWording['tone'];
+  tone: NotificationWording['tone'] | 'neutral';
   title: string;
   detail: string;
   /** The project name and `detail` on one line. */
   body: string;
 }
 
+function describeDetail(
+  { kind, dueAt, lastResult, dismantledAt }: NotificationFacts,
+  context: TimeContext,
+): Pick<NotificationDescription, 'tone' | 'detail'> {
+  // A `conflict` always refers to a dismantled scaffold, and still requires a new scan.
+  if (dismantledAt && kind !== 'conflict') {
+    return { tone: 'neutral', detail: 'It has since been dismantled.' };
+  }
+  const { tone, formatDetail } = WORDING_BY_KIND[kind];
+  const detail = formatDetail(formatDateTime(dueAt, context));
+  if (kind === 'upcoming' && lastResult && isUseProhibited(lastResult)) {
+    return {
+      tone: 'danger',
+      detail: `${DO_NOT_USE_LABEL}. It is ${STATUS_LABELS[lastResult]}. ${detail}`,
+    };
+  }
+  return { tone, detail };
+}
+
 export function describeNotification(
-  {
-    kind,
-    scaffoldRef,
-    projectName,
-    dueAt,
-  }: Pick<ScaffoldNotification, 'kind' | 'scaffoldRef' | 'projectName' | 'dueAt'>,
+  notification: NotificationFacts,
   context: TimeContext,
 ): NotificationDescription {
-  const { tone, singularPredicate, formatDetail } = WORDING_BY_KIND[kind];
-  const detail = formatDetail(formatDateTime(dueAt, context));
+  const { kind, scaffoldRef, projectName } = notification;
+  const { tone, detail } = describeDetail(notification, context);
   return {
     tone,
-    title: `${scaffoldRef} ${singularPredicate}`,
+    title: `${scaffoldRef} ${WORDING_BY_KIND[kind].singularPredicate}`,
     detail,
     body: joinPhrases([projectName, detail]),
   };

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/time';
+import { describeNotification } from './notification';
 import { formatCount } from './quantity';
 import { formatDuration, formatRelativeDateTime } from './time';
 
@@ -32,3 +33,25 @@ it.each([
   const context = { now: Date.parse('2027-06-10T08:00:00Z'), timeZone: 'Europe/London' };
   expect(formatRelativeDateTime(instant, context)).toBe(expectedText);
 });
+
+it.each([
+  ['expired', false, 'danger', 'Do not use. Was due Thu 14 Jan, 09:00.'],
+  ['upcoming', false, 'danger', 'Do not use. It is Unsafe. Inspect by Thu 14 Jan, 09:00.'],
+  ['upcoming', true, 'neutral', 'It has since been dismantled.'],
+  ['expired', true, 'neutral', 'It has since been dismantled.'],
+  ['unsafe', true, 'neutral', 'It has since been dismantled.'],
+  ['conflict', true, 'danger', expect.stringContaining('Scan the tag and inspect again.')],
+])(
+  'describes the notification kind %s when isDismantled is %s',
+  (kind, isDismantled, tone, detail) => {
+    const dueAt = '2027-01-14T09:00:00.000Z';
+    const notification = {
+      kind,
+      dueAt,
+      lastResult: 'unsafe',
+      dismantledAt: isDismantled ? dueAt : null,
+    };
+    const context = { now: Date.parse(dueAt), timeZone: 'UTC' };
+    expect(describeNotification(notification, context)).toMatchObject({ tone, detail });
+  },
+);

@@ -48,9 +48,12 @@ export const AlertRow = memo(function AlertRow({
   const { id, kind, scaffoldId, projectName, sentAt, readAt } = notification;
   const timeContext = useAppSelector(selectTimeContext);
   const item = useAppSelector((state) => selectScaffoldItem(state, scaffoldId));
-  const description = describeNotification(notification, timeContext);
-  const { tone, detail } =
-    (item && describeLaterInspection(item, sentAt, timeContext)) ?? description;
+  // The store has a dismantling made on this device before the notification list is refetched.
+  const dismantledAt = item?.scaffold.dismantledAt ?? notification.dismantledAt;
+  const description = describeNotification({ ...notification, dismantledAt }, timeContext);
+  const laterInspection =
+    item && !dismantledAt ? describeLaterInspection(item, sentAt, timeContext) : null;
+  const { tone, detail } = laterInspection ?? description;
   const isUnread = readAt === null;
   return (
     <Card

@@ -78,6 +78,11 @@ describe('scheduleReminders', () => {
     ]);
   });
 
+  test.each(['unsafe', 'incomplete'])('says "Do not use" for the status %s', async (status) => {
+    const [{ body }] = await scheduleScaffoldReminders([{ ...createScaffold('S-01', 30), status }]);
+    expect(body).toBe('S-01 at Riverside (Do not use), as of last sync.');
+  });
+
   test('keeps the earliest 48 reminders', async () => {
     const scaffolds = Array.from({ length: 1000 }, (_, index) =>
       createScaffold(`S-${index}`, (1000 - index) / 10),

@@ -1,6 +1,8 @@
 import {
   describeNotificationCounts,
+  DO_NOT_USE_LABEL,
   HOUR_MS,
+  isUseProhibited,
   type NotificationKind,
   type Scaffold,
   type ScaffoldNotification,
@@ -44,9 +46,10 @@ function createReminder(
     kind,
     totalCount: events.filter((event) => event.kind === kind).length,
   })).filter(({ totalCount }) => totalCount > 0);
-  const names = events
-    .slice(0, MAX_NAMED_SCAFFOLD_COUNT)
-    .map(({ scaffold }) => `${scaffold.ref} at ${projectNameById.get(scaffold.projectId) ?? ''}`);
+  const names = events.slice(0, MAX_NAMED_SCAFFOLD_COUNT).map(({ scaffold }) => {
+    const name = `${scaffold.ref} at ${projectNameById.get(scaffold.projectId) ?? ''}`;
+    return isUseProhibited(scaffold.status) ? `${name} (${DO_NOT_USE_LABEL})` : name;
+  });
   const omittedCount = events.length - names.length;
   const onlyEvent = events.length === 1 ? events[0] : undefined;
   return {

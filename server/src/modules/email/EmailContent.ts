@@ -3,9 +3,12 @@ interface EmailLink {
   url: string;
 }
 
-export interface EmailListItem extends EmailLink {
+export interface EmailListItem {
+  label: string;
+  /** Makes `label` a link. */
+  url?: string;
   description: string;
-  tone: 'danger' | 'warning';
+  tone: 'danger' | 'warning' | 'neutral';
 }
 
 /** Every string is plain text; the layout escapes it. */

@@ -6,17 +6,25 @@ import type { AddressedEmail, EmailContent, EmailListItem } from './EmailContent
 const TONE_COLORS = {
   danger: { text: COLORS.danger, tint: COLORS.dangerTint },
   warning: { text: COLORS.warning, tint: COLORS.warningTint },
+  neutral: { text: COLORS.secondaryText, tint: COLORS.panel },
 };
 
+function renderLines(text: string): string {
+  return escapeHtml(text).replaceAll('\n', '<br>');
+}
+
 function renderParagraph(paragraph: string): string {
-  return `<p style="margin:0 0 16px">${escapeHtml(paragraph).replaceAll('\n', '<br>')}</p>`;
+  return `<p style="margin:0 0 16px">${renderLines(paragraph)}</p>`;
 }
 
 function renderListItem({ label, url, description, tone }: EmailListItem): string {
   const { text, tint } = TONE_COLORS[tone];
+  const labelHtml = url
+    ? `<a href="${escapeHtml(url)}" style="color:${text}">${escapeHtml(label)}</a>`
+    : escapeHtml(label);
   return `<p style="margin:0 0 8px;padding:12px 16px;border-left:4px solid ${text};border-radius:8px;background:${tint}">
-<a href="${escapeHtml(url)}" style="color:${text};font-weight:700">${escapeHtml(label)}</a><br>
-${escapeHtml(description)}</p>`;
+<strong style="color:${text}">${labelHtml}</strong><br>
+${renderLines(description)}</p>`;
 }
 
 function renderAction(action: EmailContent['action']): string {
@@ -58,7 +66,9 @@ function renderText({ heading, paragraphs, items = [], action, footer }: EmailCo
   return [
     heading,
     ...paragraphs,
-    ...items.map(({ label, description, url }) => `${label}\n${description}\n${url}`),
+    ...items.map(({ label, description, url }) =>
+      [label, description, url].filter(Boolean).join('\n'),
+    ),
     action && `${action.label}: ${action.url}`,
     footer,
   ]

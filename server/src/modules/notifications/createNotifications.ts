@@ -43,7 +43,9 @@ export async function createNotifications(
         'totalCount', total_count,
         'items', json_agg(json_build_object(
           'scaffoldId', scaffolds.id, 'scaffoldRef', scaffolds.ref,
-          'projectName', projects.name, 'dueAt', due_at) order by row_index)) as content
+          'projectName', projects.name, 'location', scaffolds.location, 'dueAt', due_at,
+          'lastInspection', scaffolds.last_inspection,
+          'dismantledAt', scaffolds.dismantled_at) order by row_index)) as content
       from ranked
       join scaffolds on scaffolds.id = ranked.scaffold_id
       join projects on projects.id = scaffolds.project_id

@@ -1,4 +1,4 @@
-import type { NotificationPage, PageQuery } from '@putlog/domain';
+import type { InspectionResult, NotificationPage, PageQuery } from '@putlog/domain';
 import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
 import { notifications } from '../../database/schema/notifications';
 import { projects } from '../../database/schema/projects';
@@ -20,6 +20,8 @@ export async function listNotifications(
         scaffoldId: notifications.scaffoldId,
         scaffoldRef: scaffolds.ref,
         projectName: projects.name,
+        lastResult: sql<InspectionResult | null>`${scaffolds.lastInspection} ->> 'result'`,
+        dismantledAt: scaffolds.dismantledAt,
         dueAt: notifications.dueAt,
         sentAt: notifications.sentAt,
         readAt: notifications.readAt,

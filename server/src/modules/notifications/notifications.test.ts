@@ -1,4 +1,10 @@
-import { DAY_MS, DEFAULT_NOTIFICATION_PREFERENCES, HOUR_MS, toTimestamp } from '@putlog/domain';
+import {
+  createChecklist,
+  DAY_MS,
+  DEFAULT_NOTIFICATION_PREFERENCES,
+  HOUR_MS,
+  toTimestamp,
+} from '@putlog/domain';
 import { describe, expect, it } from 'vitest';
 import { addMember, signUpCompany } from '../../../test/accounts';
 import { getReceivedEmails } from '../../../test/emails';
@@ -9,17 +15,18 @@ import {
   recordInspection,
 } from '../../../test/scaffolds';
 import { setUpTestServer } from '../../../test/testServer';
+import { COLORS } from '../../colors';
 import { runHourlyJob } from '../../jobs/runHourlyJob';
 
 const server = setUpTestServer();
 
-/** Returns a Safe scaffold whose inspection falls due `remainingHours` from now. */
-async function createDueScaffold(manager, remainingHours, fields = {}) {
+/** Returns a scaffold whose inspection falls due `remainingHours` from now. */
+async function createDueScaffold(manager, remainingHours, { result = 'safe', ...fields } = {}) {
   const scaffold = await createScaffold(manager, { tagCode: null, ...fields });
   const inspectedAt = toTimestamp(
     server.clock.now().getTime() + remainingHours * HOUR_MS - 7 * DAY_MS,
   );
-  return (await recordInspection(server, manager, scaffold, { inspectedAt })).scaffold;
+  return (await recordInspection(server, manager, scaffold, { inspectedAt, result })).scaffold;
 }
 
 async function listKinds(member) {
@@ -28,7 +35,7 @@ async function listKinds(member) {
 
 async function listAlertEmails({ user }) {
   return (await getReceivedEmails(server, user.email)).filter(({ text }) =>
-    text.includes('/alerts'),
+    text.includes('/scaffolds/'),
   );
 }
 
@@ -78,6 +85,26 @@ describe('the hourly job', () => {
     await runHourlyJob(server);
     expect(await listKinds(manager)).toEqual(['upcoming', 'upcoming']);
   });
+
+  it.each([
+    ['safe', 'Inspect by', COLORS.warningTint],
+    ['unsafe', 'Do not use. It is Unsafe. Inspect by', COLORS.dangerTint],
+    ['incomplete', 'Do not use. It is Incomplete. Inspect by', COLORS.dangerTint],
+  ])(
+    'starts the reminder for the result %s with "%s"',
+    async (result, expectedText, expectedColor) => {
+      const manager = await signUpCompany(server);
+      await createDueScaffold(manager, 1, { result });
+      await runHourlyJob(server);
+
+      const { text, html } = (await listAlertEmails(manager)).find(
+        ({ subject }) => subject === 'S-01 is due for inspection',
+      );
+      expect(text).toContain(`\n${expectedText}`);
+      expect(html).toContain(expectedColor);
+      expect((await manager.get('/notifications')).body.items[0].lastResult).toBe(result);
+    },
+  );
 
   it('ignores dismantled and never inspected scaffolds', async () => {
     const manager = await signUpCompany(server);
@@ -167,6 +194,31 @@ describe('immediate alerts', () => {
     expect(await listAlertEmails(manager)).toMatchObject([{ subject: 'S-01 was marked Unsafe' }]);
   });
 
+  it('give the findings, inspector, time and location of an Unsafe inspection', async () => {
+    const manager = await signUpCompany(server, { timeZone: 'UTC' });
+    const inspector = await addMember(server, manager);
+    const scaffold = await createScaffold(manager, { ref: 'LB-1', location: 'Loading bay' });
+    const inspectedAt = server.clock.now().toISOString();
+    await recordInspection(server, inspector, scaffold, {
+      inspectedAt,
+      result: 'unsafe',
+      checklist: { ...createChecklist(true), ties: false, toeBoards: false },
+      comments: 'Two ties <b>removed\nGate open',
+    });
+
+    const [{ text, html }] = await listAlertEmails(manager);
+    expect(text.match(/was marked Unsafe/g)).toHaveLength(1);
+    for (const expectedText of [
+      'Do not use until passed as Safe.\nRiverside Block A · Loading bay',
+      'Not ticked: Ties, Toe boards\nInspected by Test Inspector on ',
+      `, ${inspectedAt.slice(11, 16)}\n`,
+      `Open LB-1: ${server.settings.publicUrl}/scaffolds/${scaffold.id}`,
+    ]) {
+      expect(text).toContain(expectedText);
+    }
+    expect(html).toContain('Defects and comments: Two ties &lt;b&gt;removed<br>Gate open');
+  });
+
   it('are sent only to the author and the managers for an inspection made after dismantling', async () => {
     const manager = await signUpCompany(server);
     const author = await addMember(server, manager);
@@ -233,6 +285,17 @@ describe('the notification routes', () => {
       expect((await manager.get('/notifications')).body.unreadCount).toBe(expectedUnreadCount);
     }
     expect((await inspector.get('/notifications')).body.unreadCount).toBe(4);
+  });
+
+  it('return dismantledAt for a scaffold that was dismantled after the notification', async () => {
+    const manager = await signUpCompany(server);
+    const { id } = await createDueScaffold(manager, -1);
+    await runHourlyJob(server);
+    const { body: scaffold } = await manager.post(`/scaffolds/${id}/dismantle`);
+
+    expect((await manager.get('/notifications')).body.items).toMatchObject([
+      { kind: 'expired', dismantledAt: scaffold.dismantledAt },
+    ]);
   });
 
   it.each(['x', '-1', '9'.repeat(20)])('refuse the cursor %s with 400', async (cursor) => {
