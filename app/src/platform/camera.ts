@@ -16,12 +16,20 @@ export interface QrScannerProps {
 
 export type PhotoSource = 'camera' | 'library';
 
+export interface CapturedPhoto {
+  /**
+   * Returns the temporary URI of an upright JPEG of at most 1600 px. Throws a PlatformError
+   * when this file is unusable.
+   */
+  getUri(): Promise<string> | string;
+}
+
 export interface PhotoCapture {
   /** The sources that this device offers, the preferred one first. */
   sources: readonly PhotoSource[];
   /**
-   * Returns temporary URIs of upright JPEG files of at most 1600 px, at most `maxCount` of them,
-   * or none when the user cancels. Rejects with a PlatformError.
+   * Returns every selected file, or none when the user cancels. Not every picker enforces
+   * `maxCount`, so the result can be longer. Rejects with a PlatformError.
    */
-  capturePhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
+  capturePhotos(source: PhotoSource, maxCount: number): Promise<CapturedPhoto[]>;
 }

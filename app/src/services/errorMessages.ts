@@ -5,10 +5,12 @@ import {
   MAX_PHOTO_BYTES,
   MAX_PHOTO_PIXELS,
   MAX_PHOTOS_PER_DOWNLOAD,
+  MAX_PHOTOS_PER_INSPECTION,
 } from '@putlog/domain';
 import type { FailureCode } from './failure';
 
-const PHOTO_TOO_LARGE_MESSAGE = `This photo is too large. The limit is ${MAX_PHOTO_BYTES / 1024 ** 2} MB and ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
+const MAX_PHOTO_MEGABYTES = MAX_PHOTO_BYTES / 1024 ** 2;
+const PHOTO_TOO_LARGE_MESSAGE = `This photo is too large. The limit is ${MAX_PHOTO_MEGABYTES} MB and ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
 const SIGNED_OUT_MESSAGE = 'You have been signed out. Sign in again.';
 
 export const ERROR_MESSAGES: Record<FailureCode, string> = {
@@ -65,6 +67,8 @@ export const ERROR_MESSAGES: Record<FailureCode, string> = {
   INVALID_RESPONSE:
     'Putlog could not be reached. If this Wi-Fi has a login page, sign in to it and try again.',
   PHOTO_FILE_MISSING: 'A photo is no longer on this device, so it could not be sent.',
+  SELECTION_OVER_LIMIT: `Some photos were left out, because an inspection holds ${MAX_PHOTOS_PER_INSPECTION}. Check the ones that were added.`,
+  SELECTION_HAS_INVALID_FILES: `Some files were left out, because they could not be read as photos or were over ${MAX_PHOTO_MEGABYTES} MB. Use JPEG, PNG or WebP photos.`,
   SESSION_CHANGED: SIGNED_OUT_MESSAGE,
   UNEXPECTED_ERROR: 'Something went wrong. Try again.',
 };

@@ -15,8 +15,10 @@ export function createFakePhotoCapture(
   const capture: FakePhotoCapture = {
     photoCount: 1,
     sources: ['camera', 'library'],
-    capturePhotos: (_source, maxCount) =>
-      Promise.all(Array.from({ length: Math.min(capture.photoCount, maxCount) }, createPhotoUri)),
+    capturePhotos: () =>
+      Promise.resolve(
+        Array.from({ length: capture.photoCount }, () => ({ getUri: createPhotoUri })),
+      ),
   };
   return capture;
 }

@@ -73,7 +73,6 @@ export const nativePhotoCapture: PhotoCapture = {
         `The ${source} picker failed with errorCode ${errorCode}: ${errorMessage}`,
       );
     }
-    // Android versions without the system photo picker ignore selectionLimit.
-    return assets.slice(0, maxCount).map(getValidatedUri);
+    return assets.map((asset) => ({ getUri: () => getValidatedUri(asset) }));
   },
 };

@@ -26,10 +26,9 @@ export function createWebPhotoCapture(): PhotoCapture {
     sources: matchMedia('(pointer: coarse)').matches ? ['camera', 'library'] : ['library'],
     async capturePhotos(source, maxCount) {
       const files = await selectFiles(source, maxCount > 1);
-      const photos: Blob[] = [];
-      // Sequential, because a decoded 48-megapixel photo takes about 200 MB.
-      for (const file of files.slice(0, maxCount)) photos.push(await resizePhoto(file));
-      return photos.map((photo) => URL.createObjectURL(photo));
+      return files.map((file) => ({
+        getUri: async () => URL.createObjectURL(await resizePhoto(file)),
+      }));
     },
   };
 }

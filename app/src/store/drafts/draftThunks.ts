@@ -1,6 +1,8 @@
 import { MAX_PHOTOS_PER_INSPECTION, toTimestamp } from '@putlog/domain';
 import { v4 as createUuid } from 'uuid';
-import type { PhotoSource } from '../../platform/camera';
+import type { CapturedPhoto, PhotoSource } from '../../platform/camera';
+import { toFailure } from '../../services/errors';
+import { AppError, type FailureCode } from '../../services/failure';
 import {
   createEmptyDraft,
   deleteDraft,
@@ -19,6 +21,8 @@ import { selectDraft, selectOpenDraft, selectResumableDrafts } from './draftSele
 import { closeDraft, editDraft, markValuesStored, mergeStoredDraft, setDraft } from './draftsSlice';
 
 type DraftPhotos = Draft['photos'];
+
+const INVALID_FILE_CODES: FailureCode[] = ['FILE_EMPTY', 'FILE_TOO_LARGE', 'IMAGE_UNSUPPORTED'];
 
 /**
  * Applies this instance's edits to the stored draft, which another tab may have changed or saved,
@@ -81,21 +85,45 @@ export function updateDraft(scaffoldId: string, values: Partial<DraftValues>): A
   };
 }
 
+function addDraftPhoto(scaffoldId: string, capturedPhoto: CapturedPhoto): AsyncAppThunk {
+  return async (dispatch, getState, { photoFileStore }) => {
+    dispatch(tickClock());
+    const photo = { id: createUuid(), takenAt: toTimestamp(selectNow(getState())) };
+    await photoFileStore.saveFile(photo.id, await capturedPhoto.getUri());
+    let storedPhotos: DraftPhotos = [];
+    try {
+      storedPhotos = await dispatch(persistDraft(scaffoldId, (photos) => [...photos, photo]));
+    } finally {
+      if (!storedPhotos.includes(photo)) await photoFileStore.deleteFile(photo.id);
+    }
+  };
+}
+
+/** Adds each valid file of the selection up to the limit, then rejects if any file was omitted. */
 export function captureDraftPhotos(scaffoldId: string, source: PhotoSource): AsyncAppThunk {
-  return async (dispatch, getState, { photoCapture, photoFileStore }) => {
+  return async (dispatch, _getState, { photoCapture }) => {
     // Android can kill the app while the camera is open.
     const maxCount = MAX_PHOTOS_PER_INSPECTION - (await dispatch(persistDraft(scaffoldId))).length;
     if (maxCount === 0) return;
-    for (const temporaryUri of await photoCapture.capturePhotos(source, maxCount)) {
-      dispatch(tickClock());
-      const photo = { id: createUuid(), takenAt: toTimestamp(selectNow(getState())) };
-      await photoFileStore.saveFile(photo.id, temporaryUri);
-      let storedPhotos: DraftPhotos = [];
-      try {
-        storedPhotos = await dispatch(persistDraft(scaffoldId, (photos) => [...photos, photo]));
-      } finally {
-        if (!storedPhotos.includes(photo)) await photoFileStore.deleteFile(photo.id);
+    const selection = await photoCapture.capturePhotos(source, maxCount);
+    let addedCount = 0;
+    // Sequential, because a decoded 48-megapixel photo takes about 200 MB.
+    for (const capturedPhoto of selection) {
+      if (addedCount === maxCount) {
+        const message = `selection has ${selection.length} files, maxCount is ${maxCount}`;
+        throw new AppError('SELECTION_OVER_LIMIT', message);
       }
+      try {
+        await dispatch(addDraftPhoto(scaffoldId, capturedPhoto));
+        addedCount += 1;
+      } catch (error) {
+        if (selection.length === 1 || !INVALID_FILE_CODES.includes(toFailure(error).code))
+          throw error;
+      }
+    }
+    if (addedCount < selection.length) {
+      const message = `${selection.length - addedCount} of ${selection.length} files are invalid`;
+      throw new AppError('SELECTION_HAS_INVALID_FILES', message);
     }
   };
 }

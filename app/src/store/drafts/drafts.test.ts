@@ -16,6 +16,9 @@ import {
 } from '..';
 import { createDevice } from '../../../test/device';
 import { getInspections } from '../../../test/serverState';
+import { PlatformError } from '../../platform/PlatformError';
+
+const EMPTY_PHOTO = { getUri: () => 'data:image/jpeg;base64,' };
 
 const { server, manager, inspector } = setUpTestCompany();
 let device, scaffold, photoFiles;
@@ -104,7 +107,7 @@ it('keeps the form and queues nothing while storage is full', async () => {
 });
 
 it('adds no photo when the picker returns an empty file', async () => {
-  device.services.photoCapture.capturePhotos = async () => ['data:image/jpeg;base64,'];
+  device.services.photoCapture.capturePhotos = async () => [EMPTY_PHOTO];
 
   await expect(device.fillDraft(scaffold, { photoCount: 1 })).rejects.toMatchObject({
     code: 'FILE_EMPTY',
@@ -115,9 +118,33 @@ it('adds no photo when the picker returns an empty file', async () => {
   });
 });
 
+it.each([
+  ['IMAGE_UNSUPPORTED', 'SELECTION_HAS_INVALID_FILES', 10],
+  ['FILE_TOO_LARGE', 'SELECTION_HAS_INVALID_FILES', 10],
+  ['STORAGE_WRITE_FAILED', 'STORAGE_WRITE_FAILED', 1],
+])(
+  'reports %s in a selection as %s and keeps %i of 10 valid photos',
+  async (code, expectedCode, expectedCount) => {
+    const { photoCapture } = device.services;
+    const [validPhoto] = await photoCapture.capturePhotos('library', 1);
+    const failingPhoto = { getUri: () => Promise.reject(new PlatformError(code, 'test failure')) };
+    const selection = [validPhoto, failingPhoto, EMPTY_PHOTO, ...Array(9).fill(validPhoto)];
+    photoCapture.capturePhotos = async () => selection;
+    await device.fillDraft(scaffold);
+
+    const capture = device.dispatch(captureDraftPhotos(scaffold.id, 'library'));
+
+    await expect(capture).rejects.toMatchObject({ code: expectedCode });
+    expect(device.select(selectDraft, scaffold.id).photos).toHaveLength(expectedCount);
+    expect(photoFiles.size).toBe(expectedCount);
+  },
+);
+
 it('holds 10 photos at most, and deletes the files of removed and discarded photos', async () => {
   await device.fillDraft(scaffold, { photoCount: 7 });
-  await device.dispatch(captureDraftPhotos(scaffold.id, 'library'));
+  await expect(device.dispatch(captureDraftPhotos(scaffold.id, 'library'))).rejects.toMatchObject({
+    code: 'SELECTION_OVER_LIMIT',
+  });
   const { photos } = device.select(selectDraft, scaffold.id);
   expect(photos).toHaveLength(10);
 
