@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../theme/tokens';
@@ -11,11 +11,11 @@ import { useScreenLayout } from './useScreenLayout';
 
 const PHONE_VISIBLE_ROW_COUNT = 6;
 
-/** Small batches keep a keystroke or a filter change within one frame budget. */
+/** Small batches delay an input little. A smaller window shows blank areas in a fast scroll. */
 const VIRTUALIZATION_PROPS = {
   initialNumToRender: PHONE_VISIBLE_ROW_COUNT,
   maxToRenderPerBatch: 3,
-  windowSize: 3,
+  windowSize: 5,
   updateCellsBatchingPeriod: 16,
 };
 
@@ -34,9 +34,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshOptions {
   onEndReached?: () => void;
 }
 
-function ItemSeparator(): ReactNode {
+const ItemSeparator = memo(function ItemSeparator(): ReactNode {
   return <View style={styles.separator} />;
-}
+});
 
 /** A screen with a virtualised list. Its children scroll above the first item. */
 export function ListScreen<Item>({
