@@ -32,7 +32,7 @@ test(
     await getControl(page, 'Continue').click();
     const printedCodes = [scaffold.currentTagCode, newTagCode].map(formatTagCode);
     await expect(page.getByRole('dialog')).toContainText(
-      new RegExp(['S-01', 'Riverside Block A', ...printedCodes].join('.*')),
+      new RegExp(['S-01', 'Riverside Block A', ...printedCodes].join('.*'), 's'),
     );
     await confirmDialog(page, 'Replace tag');
     await expect(getHistoryEntries(page, 'Tag replaced: lost')).toBeVisible();
