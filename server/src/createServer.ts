@@ -1,9 +1,9 @@
 import { MAX_JSON_BODY_BYTES, MINUTE_MS } from '@putlog/domain';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies';
-import { RequestLogController } from './http/RequestLogController';
 import { registerApi, setApiHeaders } from './http/api';
 import { handleError } from './http/errorHandler';
+import { RequestLogController } from './http/RequestLogController';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { registerWebApp } from './http/webApp';
 

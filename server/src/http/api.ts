@@ -6,8 +6,8 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Clock } from '../adapters/clock';
 import type { ServerDependencies } from '../dependencies';
 import { ROUTE_PLUGINS } from '../modules/routePlugins';
-import { ApiError } from './ApiError';
 import { registerAccessControl } from './access';
+import { ApiError } from './ApiError';
 import { COMPRESSION_OPTIONS } from './compressionOptions';
 import { registerOpenApi } from './openApi';
 

@@ -17,8 +17,8 @@ import { registerReportRoutes } from './reports/routes';
 import { registerScaffoldRoutes } from './scaffolds/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTagOrderRoutes } from './tagOrders/routes';
-import { registerTagSheetRoutes } from './tagSheets/routes';
 import { registerTagRoutes } from './tags/routes';
+import { registerTagSheetRoutes } from './tagSheets/routes';
 import { registerUserRoutes } from './users/routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [

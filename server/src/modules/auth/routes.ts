@@ -7,8 +7,8 @@ import {
 } from '@putlog/domain';
 import type { RoutePlugin } from '../../http/RoutePlugin';
 import { createAccountRateLimiter, IP_RATE_LIMIT } from './rateLimits';
-import { clearSessionCookie, createSessionResponse, readRefreshToken } from './sessionTransport';
 import { deleteSession, refreshSession } from './sessions';
+import { clearSessionCookie, createSessionResponse, readRefreshToken } from './sessionTransport';
 import { signIn } from './signIn';
 import { signUp } from './signUp';
 

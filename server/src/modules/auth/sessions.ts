@@ -2,8 +2,8 @@ import { DAY_MS, toTimestamp, type User } from '@putlog/domain';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { refreshTokens, users } from '../../database/schema/accounts';
-import { ApiError } from '../../http/ApiError';
 import { assertUserActive } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { USER_COLUMNS } from '../users/columns';
 import { generateToken, hashToken } from './opaqueToken';
 

@@ -5,8 +5,8 @@ import {
   toTimestamp,
 } from '@putlog/domain';
 import type { ServerDependencies } from '../../dependencies';
-import { ApiError } from '../../http/ApiError';
 import type { Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { requireFound } from '../../http/requireFound';
 import { getInspections } from '../inspections/getInspections';
 import { getTimelineQuery, type TimelineEntry } from './timelineQuery';

@@ -4,8 +4,8 @@ import {
   inspectionRequestSchema,
   inspectionSchema,
 } from '@putlog/domain';
-import type { RoutePlugin } from '../../http/RoutePlugin';
 import { requireFound } from '../../http/requireFound';
+import type { RoutePlugin } from '../../http/RoutePlugin';
 import { getInspections } from './getInspections';
 import { recordInspection } from './recordInspection';
 

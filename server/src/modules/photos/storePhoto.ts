@@ -3,8 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import { matchTenantRow } from '../../database/queries';
 import { inspections, photos } from '../../database/schema/inspections';
 import type { ServerDependencies } from '../../dependencies';
-import { ApiError } from '../../http/ApiError';
 import type { Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { requireFound } from '../../http/requireFound';
 import { normalizePhoto } from './normalizePhoto';
 

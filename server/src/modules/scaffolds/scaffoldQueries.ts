@@ -5,8 +5,8 @@ import type { Transaction } from '../../database/connection';
 import { defineQuery, matchTenantRow } from '../../database/queries';
 import { scaffolds } from '../../database/schema/scaffolds';
 import type { ServerDependencies } from '../../dependencies';
-import { ApiError } from '../../http/ApiError';
 import type { Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { requireFound } from '../../http/requireFound';
 
 const { companyId, refKey, updatedAt, ...storedColumns } = getTableColumns(scaffolds);

@@ -3,8 +3,8 @@ import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection';
 import { tagLinks } from '../../database/schema/tagLinks';
 import { tags } from '../../database/schema/tags';
-import { ApiError } from '../../http/ApiError';
 import type { Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { updateLockedScaffold } from '../scaffolds/scaffoldWrites';
 
 type TagRow = typeof tags.$inferSelect;

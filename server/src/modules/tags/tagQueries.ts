@@ -6,8 +6,8 @@ import { scaffolds } from '../../database/schema/scaffolds';
 import { tagLinks } from '../../database/schema/tagLinks';
 import { tags } from '../../database/schema/tags';
 import type { ServerDependencies } from '../../dependencies';
-import { ApiError } from '../../http/ApiError';
 import type { Actor } from '../../http/access';
+import { ApiError } from '../../http/ApiError';
 import { applyEffectiveStatus, SCAFFOLD_COLUMNS } from '../scaffolds/scaffoldQueries';
 
 /** Selects a `Tag` from `tags` left-joined to `tagLinks` on `isOpenOrRetiredLink`. */
