@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { FormStatus } from '../../components/form/useSchemaForm';
 import { formatChecklistItems } from '../../components/inspection/checklistText';
 import { useConfirm } from '../../components/overlay/useConfirm';
+import { useToast } from '../../components/overlay/useToast';
 import { usePlatformServices } from '../../hooks/usePlatformServices';
 import type { PhotoSource } from '../../platform/camera';
 import type { Position } from '../../platform/device';
@@ -49,12 +50,14 @@ export function useInspectionForm({
 }: InspectionFormOptions): InspectionFormState {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const showToast = useToast();
   const { haptics } = usePlatformServices();
   const draft = useAppSelector((state) => selectDraft(state, scaffoldId));
   const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
+  const isSaving = useRef(false);
   const pendingCapture = useRef<Promise<void>>(null);
 
   useFocusEffect(
@@ -85,14 +88,19 @@ export function useInspectionForm({
   async function saveDraft(): Promise<void> {
     if (!(await confirmUntickedItems())) return;
     const spinnerTimer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
+    isSaving.current = true;
     try {
-      // A photo that is still being resized belongs to this inspection.
-      await pendingCapture.current;
+      // A photo that is still being resized belongs to this inspection, but never blocks Unsafe.
+      await pendingCapture.current?.catch((error: unknown) => {
+        if (draft.values.result !== 'unsafe') throw error;
+        showToast(getErrorMessage(error), 'danger');
+      });
       const queueItem = await dispatch(saveInspection(scaffoldId, position));
       dispatch(markJobTitleAsked());
       haptics.signalSuccess();
       onSaved(queueItem);
     } finally {
+      isSaving.current = false;
       clearTimeout(spinnerTimer);
       setIsSubmitting(false);
     }
@@ -107,7 +115,9 @@ export function useInspectionForm({
       (shownIssues.some(({ path }) => path[0] !== 'result')
         ? 'Check the fields marked above.'
         : undefined),
-    updateValues: (values) => dispatch(updateDraft(scaffoldId, values)),
+    updateValues: (values) => {
+      if (!isSaving.current) dispatch(updateDraft(scaffoldId, values));
+    },
     getFieldError: (name) => shownIssues.find(({ path }) => path[0] === name)?.message,
     capturePhotos: (source) => {
       setFailureMessage(undefined);
@@ -123,9 +133,11 @@ export function useInspectionForm({
       setFailureMessage(undefined);
       if (draft.values.result === null) onResultMissing();
       if (issues.length > 0) return;
-      const suffix =
+      const instruction =
         draft.values.result === 'unsafe' ? ' Close the scaffold and phone the office.' : '';
-      void saveDraft().catch((error: unknown) => showFailure(error, suffix));
+      void saveDraft().catch((error: unknown) =>
+        showFailure(error, ` This inspection is not saved yet.${instruction}`),
+      );
     },
   };
 }

@@ -35,7 +35,8 @@ function persistDraft(
   return (dispatch, getState) =>
     dispatch(
       lockUserStorage(async (storage) => {
-        if (!selectOpenDraft(getState(), scaffoldId)) return [];
+        const isSaved = getState().drafts.savedItems[scaffoldId] !== undefined;
+        if (isSaved || !selectOpenDraft(getState(), scaffoldId)) return [];
         const stored = (await readDraft(storage, scaffoldId)) ?? {
           ...createEmptyDraft(scaffoldId),
           inspectionId: createUuid(),

@@ -34,6 +34,21 @@ function saveDraft(position = null) {
   return device.dispatch(saveInspection(scaffold.id, position));
 }
 
+it('leaves no draft when an edit waits for the lock behind Save', async () => {
+  await device.fillDraft(scaffold);
+  const { instanceCoordinator } = device.services;
+  const { runExclusive } = instanceCoordinator;
+  // A real lock can start the next task before the caller of the previous one resumes.
+  instanceCoordinator.runExclusive = (lockName, task) =>
+    runExclusive(lockName, task).finally(() => runExclusive(lockName, () => Promise.resolve()));
+
+  const pendingSave = saveDraft();
+  device.dispatch(updateDraft(scaffold.id, { comments: 'Typed during the save' }));
+  await pendingSave;
+
+  expect(device.select(selectResumableDrafts)).toEqual([]);
+});
+
 it('queues one item for five taps on Save, and only after the storage write', async () => {
   await device.fillDraft(scaffold);
   const writeStarted = new Promise((resolve) => {
