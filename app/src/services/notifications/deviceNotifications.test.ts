@@ -67,7 +67,7 @@ describe('scheduleReminders', () => {
       {
         triggerAt: deviceTime + 2 * HOUR_MS,
         title: '1 scaffold has expired and 1 scaffold is due for inspection',
-        body: 'S-01 at Riverside, S-02 at Riverside, as of last sync.',
+        body: 'S-01 at Riverside (Do not use), S-02 at Riverside, as of last sync.',
         path: '/',
       },
       {

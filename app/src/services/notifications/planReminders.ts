@@ -37,6 +37,10 @@ export function getDueKey(kind: NotificationKind, dueAt: string): string {
   return `${kind}:${dueAt}`;
 }
 
+function isProhibited({ kind, scaffold }: DueEvent): boolean {
+  return kind === 'expired' || isUseProhibited(scaffold.status);
+}
+
 function createReminder(
   remindAt: number,
   events: DueEvent[],
@@ -46,9 +50,14 @@ function createReminder(
     kind,
     totalCount: events.filter((event) => event.kind === kind).length,
   })).filter(({ totalCount }) => totalCount > 0);
-  const names = events.slice(0, MAX_NAMED_SCAFFOLD_COUNT).map(({ scaffold }) => {
+  const orderedEvents = [
+    ...events.filter(isProhibited),
+    ...events.filter((event) => !isProhibited(event)),
+  ];
+  const names = orderedEvents.slice(0, MAX_NAMED_SCAFFOLD_COUNT).map((event) => {
+    const { scaffold } = event;
     const name = `${scaffold.ref} at ${projectNameById.get(scaffold.projectId) ?? ''}`;
-    return isUseProhibited(scaffold.status) ? `${name} (${DO_NOT_USE_LABEL})` : name;
+    return isProhibited(event) ? `${name} (${DO_NOT_USE_LABEL})` : name;
   });
   const omittedCount = events.length - names.length;
   const onlyEvent = events.length === 1 ? events[0] : undefined;
