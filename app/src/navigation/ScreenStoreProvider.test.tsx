@@ -29,7 +29,7 @@ beforeEach(() => {
         <Stack.Navigator
           screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
         >
-          <Stack.Screen name="Covered" component={StatusScreen} />
+          <Stack.Screen name="Unfocused" component={StatusScreen} />
           <Stack.Screen name="Focused" component={StatusScreen} />
         </Stack.Navigator>
       </NavigationContainer>
@@ -39,17 +39,17 @@ beforeEach(() => {
   act(() => void store.dispatch({ type: 'setStatus', status: 'unsafe' }));
 });
 
-it('updates the focused screen at once and a covered screen after 250 ms', () => {
+it('updates the focused screen at once and an unfocused screen after 250 ms', () => {
   expect(getStatusText('Focused')).toHaveTextContent('unsafe');
-  expect(getStatusText('Covered')).toHaveTextContent('safe');
+  expect(getStatusText('Unfocused')).toHaveTextContent('safe');
 
   act(() => jest.advanceTimersByTime(250));
 
-  expect(getStatusText('Covered')).toHaveTextContent('unsafe');
+  expect(getStatusText('Unfocused')).toHaveTextContent('unsafe');
 });
 
-it('updates a covered screen as it gains focus, without the timer', () => {
+it('updates an unfocused screen as it gains focus, without the timer', () => {
   act(() => navigationRef.goBack());
 
-  expect(getStatusText('Covered')).toHaveTextContent('unsafe');
+  expect(getStatusText('Unfocused')).toHaveTextContent('unsafe');
 });

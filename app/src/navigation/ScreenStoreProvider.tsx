@@ -3,11 +3,11 @@ import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import { createEmitter } from '../platform/createEmitter';
 
-/** Lets the focused screen paint first, and ends before a back swipe can reveal the covered one. */
-const COVERED_UPDATE_DELAY_MS = 250;
+/** Lets the focused screen paint first, and ends before a back swipe can reveal the unfocused one. */
+const UNFOCUSED_UPDATE_DELAY_MS = 250;
 
 /**
- * Delays and batches store notifications while the screen is covered, so that a scan or a save
+ * Delays and batches store notifications while the screen is unfocused, so that a scan or a save
  * waits for no screen beneath it. A screen that gains focus is updated before it is painted.
  */
 export function ScreenStoreProvider({ children }: { children: ReactNode }): ReactNode {
@@ -26,7 +26,7 @@ export function ScreenStoreProvider({ children }: { children: ReactNode }): Reac
     if (isFocused) notifySubscribers();
     const unsubscribe = store.subscribe(() => {
       if (isFocused) notifySubscribers();
-      else timer ??= setTimeout(notifySubscribers, COVERED_UPDATE_DELAY_MS);
+      else timer ??= setTimeout(notifySubscribers, UNFOCUSED_UPDATE_DELAY_MS);
     });
     return () => {
       unsubscribe();

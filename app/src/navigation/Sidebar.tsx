@@ -55,7 +55,13 @@ export function Sidebar({ activeRoute }: { activeRoute: Route<string> | undefine
             Putlog
           </Text>
         </Row>
-        <Button label="Scan" icon="scan" variant="accent" to={{ screen: 'Scanner' }} />
+        <Button
+          label="Scan"
+          icon="scan"
+          variant="accent"
+          to={{ screen: 'Scanner' }}
+          shouldPop={hasUnsavedForm}
+        />
         <View style={styles.links}>
           {SECTIONS.filter(({ isManagerOnly }) => isManager || !isManagerOnly).map((section) => (
             <SectionLink
@@ -67,7 +73,7 @@ export function Sidebar({ activeRoute }: { activeRoute: Route<string> | undefine
             />
           ))}
         </View>
-        <Touchable to={{ screen: 'Profile' }} style={styles.profile}>
+        <Touchable to={{ screen: 'Profile' }} shouldPop={hasUnsavedForm} style={styles.profile}>
           <Avatar name={userName} isInverted />
           <Column flex={1}>
             <Text variant="strong" color={FIXED_COLORS.white} numberOfLines={1}>

@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import type { Destination } from './routes';
 
 /** Returning to the tabs would overwrite a browser history entry, so the web pushes new ones. */
-const IS_WEB = Platform.OS === 'web';
+const SHOULD_REUSE_TABS = Platform.OS !== 'web';
 
 /** Returns the root stack route that shows `destination`, through its nested navigators. */
 function getRootRoute({ screen, params }: Destination): { name: string; params?: object } {
@@ -24,7 +24,12 @@ function getRootRoute({ screen, params }: Destination): { name: string; params?:
         name: 'Tabs',
         params: {
           screen: 'ProjectsTab',
-          params: { screen, params, pop: true, initial: IS_WEB || screen === 'Projects' },
+          params: {
+            screen,
+            params,
+            pop: true,
+            initial: !SHOULD_REUSE_TABS || screen === 'Projects',
+          },
         },
       };
     default:
@@ -43,7 +48,7 @@ export function createNavigateAction(
   const { name, params } = getRootRoute(destination);
   if (shouldPop) return StackActions.popTo(name, params);
   return CommonActions.navigate(name, params, {
-    pop: shouldPop ?? ((name === 'Tabs' && !IS_WEB) || name === 'SignIn'),
+    pop: shouldPop ?? ((name === 'Tabs' && SHOULD_REUSE_TABS) || name === 'SignIn'),
   });
 }
 
@@ -67,7 +72,7 @@ export function useNavigate(): Navigator {
       navigate: (destination) => navigation.dispatch(createNavigateAction(destination)),
       replace: (destination) => {
         const { name, params } = getRootRoute(destination);
-        if (name === 'Tabs' && !IS_WEB) popTo(destination);
+        if (name === 'Tabs' && SHOULD_REUSE_TABS) popTo(destination);
         else navigation.dispatch(StackActions.replace(name, params));
       },
       goBack: (fallback = { screen: 'Dashboard' }) => {

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -27,7 +27,11 @@ export function WideHeader({
                     /
                   </Text>
                 )}
-                <Touchable to={to} shouldPop={leading === 'close'} style={styles.breadcrumb}>
+                <Touchable
+                  to={to}
+                  shouldPop={leading === 'close' || Platform.OS !== 'web'}
+                  style={styles.breadcrumb}
+                >
                   <Text variant="label" tone="primary" numberOfLines={1}>
                     {label}
                   </Text>

@@ -17,6 +17,8 @@ import { FIXED_COLORS } from '../../theme/colors';
 export interface PressTarget {
   onPress?: () => void;
   to?: Destination;
+  /** See `createNavigateAction`. */
+  shouldPop?: boolean;
 }
 
 interface SurfaceProps extends Omit<PressableProps, 'style' | 'children'> {

@@ -36,12 +36,7 @@ export default function ProfileScreen(): ReactNode {
       submitLabel="Save profile"
     >
       <Card title="Your details" icon="person">
-        <FormTextField
-          form={form}
-          name="name"
-
-          {...NAME_INPUT_PROPS}
-        />
+        <FormTextField form={form} name="name" {...NAME_INPUT_PROPS} />
         <FormTextField
           form={form}
           name="jobTitle"

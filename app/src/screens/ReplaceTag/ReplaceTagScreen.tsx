@@ -86,7 +86,6 @@ function TagReplacementForm({
       form={form}
       title={actionLabel}
       {...getScaffoldHeaderProps(project, scaffold)}
-
       submitLabel="Continue"
     >
       {currentTagId !== null && (

@@ -36,7 +36,6 @@ function ScaffoldEditor({ item: { scaffold, project } }: { item: ScaffoldItem })
       form={form}
       title="Edit scaffold"
       {...getScaffoldHeaderProps(project, scaffold)}
-
       submitLabel="Save scaffold"
     >
       <Card icon="grid" title="Scaffold">

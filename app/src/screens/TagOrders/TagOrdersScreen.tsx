@@ -13,7 +13,12 @@ export default function TagOrdersScreen(): ReactNode {
   // As the form's key, this clears it after each order, so that a second tap orders nothing.
   const [lastOrderId, setLastOrderId] = useState<string>();
   return (
-    <Screen title="Order tags" caption="Settings" breadcrumbs={SETTINGS_BREADCRUMBS}>
+    <Screen
+      title="Order tags"
+      leading="close"
+      caption="Settings"
+      breadcrumbs={SETTINGS_BREADCRUMBS}
+    >
       <ReadOnlyBanner />
       <TagOrderForm key={lastOrderId} onOrdered={setLastOrderId} />
       <TagOrderList />
