@@ -18,7 +18,7 @@ export type PhotoSource = 'camera' | 'library';
 
 export interface CapturedPhoto {
   /**
-   * Returns the temporary URI of an upright JPEG of at most 1600 px. Throws a PlatformError
+   * Returns the temporary URI of an image of at most 1600 px. Throws a PlatformError
    * when this file is unusable.
    */
   getUri(): Promise<string> | string;

@@ -40,7 +40,7 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
   },
 };
 
-export type NotificationFacts = Omit<ScaffoldNotification, 'id' | 'sentAt' | 'readAt'>;
+export type NotificationFields = Omit<ScaffoldNotification, 'id' | 'sentAt' | 'readAt'>;
 
 interface NotificationDescription {
   tone: NotificationWording['tone'] | 'neutral';
@@ -51,7 +51,7 @@ interface NotificationDescription {
 }
 
 function describeDetail(
-  { kind, dueAt, lastResult, dismantledAt }: NotificationFacts,
+  { kind, dueAt, lastResult, dismantledAt }: NotificationFields,
   context: TimeContext,
 ): Pick<NotificationDescription, 'tone' | 'detail'> {
   // A `conflict` always refers to a dismantled scaffold, and still requires a new scan.
@@ -70,7 +70,7 @@ function describeDetail(
 }
 
 export function describeNotification(
-  notification: NotificationFacts,
+  notification: NotificationFields,
   context: TimeContext,
 ): NotificationDescription {
   const { kind, scaffoldRef, projectName } = notification;

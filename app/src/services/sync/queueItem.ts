@@ -36,7 +36,7 @@ export const queueItemSchema = uploadProgressSchema.extend({
   projectName: z.string(),
   intervalDays: z.int(),
   /** The `ClockState.offsetMs` that gave `request.inspectedAt`. */
-  clockOffsetMs: z.number().optional(),
+  clockOffsetMs: z.number(),
   request: inspectionRequestSchema,
   photos: z.array(queuedPhotoSchema),
 });
@@ -50,7 +50,6 @@ export function createAttemptRequest(
   { request, clockOffsetMs }: QueueItem,
   { now, offsetMs }: Pick<ClockState, 'now' | 'offsetMs'>,
 ): InspectionRequest {
-  if (clockOffsetMs === undefined) return request;
   return { ...request, sentAt: toTimestamp(now - offsetMs + clockOffsetMs) };
 }
 

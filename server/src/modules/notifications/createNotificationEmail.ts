@@ -6,7 +6,7 @@ import {
   formatNumber,
   type InspectionSummary,
   joinPhrases,
-  type NotificationFacts,
+  type NotificationFields,
   type NotificationKind,
   type Scaffold,
   type TimeContext,
@@ -15,7 +15,7 @@ import type { AddressedEmail, EmailContent } from '../email/EmailContent';
 
 const FOOTER = 'To choose which emails you get, open Settings in Putlog, then Notifications.';
 
-type EmailedNotification = NotificationFacts & Pick<Scaffold, 'location' | 'lastInspection'>;
+type EmailedNotification = NotificationFields & Pick<Scaffold, 'location' | 'lastInspection'>;
 
 interface NotificationGroup {
   kind: NotificationKind;
