@@ -45,6 +45,7 @@ it('leaves no draft when an edit waits for the lock behind Save', async () => {
   const pendingSave = saveDraft();
   device.dispatch(updateDraft(scaffold.id, { comments: 'Typed during the save' }));
   await pendingSave;
+  await device.restartApp();
 
   expect(device.select(selectResumableDrafts)).toEqual([]);
 });
