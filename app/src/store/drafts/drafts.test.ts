@@ -36,7 +36,7 @@ function saveDraft(position = null) {
 
 it('leaves no draft when an edit waits for the lock behind Save', async () => {
   await device.fillDraft(scaffold);
-  const { instanceCoordinator } = device.services;
+  const { instanceCoordinator } = device;
   const { runExclusive } = instanceCoordinator;
   // A real lock can start the next task before the caller of the previous one resumes.
   instanceCoordinator.runExclusive = (lockName, task) =>
