@@ -35,7 +35,7 @@ function saveDraft(position = null) {
 }
 
 it('leaves no draft when an edit waits for the lock behind Save', async () => {
-  await device.fillDraft(scaffold);
+  await device.fillDraft(scaffold, { photoCount: 1 });
   const { instanceCoordinator } = device;
   const { runExclusive } = instanceCoordinator;
   // A real lock can start the next task before the caller of the previous one resumes.
