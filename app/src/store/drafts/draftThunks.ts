@@ -35,8 +35,7 @@ function persistDraft(
   return (dispatch, getState) =>
     dispatch(
       lockUserStorage(async (storage) => {
-        const isSaved = getState().drafts.savedItems[scaffoldId] !== undefined;
-        if (isSaved || !selectOpenDraft(getState(), scaffoldId)) return [];
+        if (!selectOpenDraft(getState(), scaffoldId)) return [];
         const stored = (await readDraft(storage, scaffoldId)) ?? {
           ...createEmptyDraft(scaffoldId),
           inspectionId: createUuid(),
