@@ -45,7 +45,7 @@ test.describe('from sign-up to inspection', { tag: '@responsive' }, () => {
     await getControl(page, /Riverside Block A/).click();
     await getControl(page, 'Edit project').click();
     await submitForm(page, { Client: 'Example Construction' }, 'Save project');
-    await expect(getControl(page, 'Add scaffold')).toBeVisible();
+    await expect(page).not.toHaveURL(/edit$/);
     await page.reload();
 
     await expect(page.getByText('Example Construction').filter({ visible: true })).toBeVisible();

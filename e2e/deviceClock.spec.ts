@@ -23,6 +23,7 @@ test('with the device clock reset to 2016, Safe is withheld and an Unsafe result
   await page.getByRole('radio', { name: 'Unsafe' }).click();
   await getControl(page, 'Save inspection').click();
   await getControl(page, 'Done').click();
+  await expect(page).toHaveURL(`/scaffolds/${scaffold.id}`);
   await expect(status).toHaveText('Unsafe');
   await expect(page.getByText('The office has not been told yet')).toBeVisible();
 

@@ -36,6 +36,7 @@ test(
     );
     await confirmDialog(page, 'Replace tag');
     await expect(getHistoryEntries(page, 'Tag replaced: lost')).toBeVisible();
+    await expect(page).toHaveURL(`/scaffolds/${scaffold.id}`);
 
     await page.goto('/scan');
     await expect(getHistoryEntries(page, 'Inspected: Safe')).toHaveCount(3);
