@@ -82,6 +82,7 @@ test('notification preferences survive a reload, and revert when they cannot be 
 
   await page.reload();
   await expect(upcomingSwitch).not.toBeChecked();
+  await expect(emailSwitch).not.toBeChecked();
   await context.setOffline(true);
   await emailSwitch.click();
   await expect(page.getByRole('alert').filter({ hasText: /connect/i })).toBeVisible();

@@ -32,8 +32,13 @@ export async function addPhotos(page: Page, buffers: Buffer[]) {
   );
 }
 
-export function waitForServiceWorker(page: Page) {
-  return page.waitForFunction(() => navigator.serviceWorker.controller);
+export async function waitForServiceWorker(page: Page) {
+  const isControlled = await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    return navigator.serviceWorker.controller !== null;
+  });
+  // A worker that activates during a navigation does not claim the new page.
+  if (!isControlled) await page.reload();
 }
 
 /** Signs up on the open Sign in screen, and returns the new manager's API client. */
