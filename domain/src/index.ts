@@ -13,6 +13,7 @@ export * from './rules/time';
 export * from './rules/writeAccess';
 export * from './schemas/auth';
 export * from './schemas/billing';
+export * from './schemas/columnarTable';
 export * from './schemas/company';
 export * from './schemas/download';
 export * from './schemas/fields';

@@ -32,6 +32,12 @@ export function connectDatabase(
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** Every query of such a transaction sees the same state of the database. */
+export const CONSISTENT_READ_OPTIONS = {
+  isolationLevel: 'repeatable read',
+  accessMode: 'read only',
+} as const;
+
 const connectionByClient = new WeakMap<pg.PoolClient, NodePgDatabase & Transaction>();
 
 /**

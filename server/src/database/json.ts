@@ -4,7 +4,11 @@ import type { Transaction } from './connection';
 
 const ROWS_PER_CHUNK = 200;
 
-type JsonFields = Record<string, Column | SQL>;
+export type JsonFields = Record<string, Column | SQL>;
+
+export function isTimestampColumn(column: Column): boolean {
+  return column.getSQLType().startsWith('timestamp');
+}
 
 /** Formats a timestamp as `toISOString` does. The connection's time zone is UTC. */
 export function formatTimestamp(column: Column): SQL {
@@ -16,7 +20,7 @@ export function selectJsonObject<Fields extends JsonFields>(
   fields: Fields,
 ): SQL<SelectResultFields<Fields>> {
   const selections = Object.entries(fields).map(([key, field]) => {
-    const isTimestamp = is(field, Column) && field.getSQLType().startsWith('timestamp');
+    const isTimestamp = is(field, Column) && isTimestampColumn(field);
     return sql`${isTimestamp ? formatTimestamp(field) : field} as ${sql.identifier(key)}`;
   });
   return sql`(select to_json(record) from (select ${sql.join(selections, sql`, `)}) as record)`;

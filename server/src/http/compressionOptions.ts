@@ -10,7 +10,8 @@ export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
     chunkSize: CHUNK_BYTES,
     params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 18 },
   },
-  zlibOptions: { chunkSize: CHUNK_BYTES, level: 4 },
+  // Z_FILTERED skips the short matches that occur by chance in UUIDs and cost more than they save.
+  zlibOptions: { chunkSize: CHUNK_BYTES, level: 4, strategy: constants.Z_FILTERED },
   globalDecompression: false,
   // Up to this size, a stream pipeline costs more than the compression itself.
   syncThreshold: CHUNK_BYTES,

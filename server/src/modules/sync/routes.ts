@@ -1,20 +1,38 @@
+import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { snapshotSchema } from '@putlog/domain';
+import { snapshotDeltaSchema, snapshotQuerySchema, snapshotSchema } from '@putlog/domain';
 import * as z from 'zod';
 import type { RoutePlugin } from '../../http/RoutePlugin';
-import { getSnapshotVersion } from './getSnapshotVersion';
+import { getPartitionChecksums } from './getPartitionChecksums';
+import { getSnapshotDelta } from './getSnapshotDelta';
 import { streamSnapshot } from './streamSnapshot';
 
 export const registerSyncRoutes: RoutePlugin = (server, { database }) => {
-  server.get<{ Reply: Readable | undefined }>(
+  server.get<{
+    Querystring: z.infer<typeof snapshotQuerySchema>;
+    Reply: Readable | string | undefined;
+  }>(
     '/sync/tags',
     {
       config: { access: 'member' },
-      schema: { response: { 200: snapshotSchema, 304: z.undefined() } },
+      schema: {
+        querystring: snapshotQuerySchema,
+        response: {
+          200: z.union([snapshotSchema, snapshotDeltaSchema]),
+          204: z.undefined(),
+          304: z.undefined(),
+        },
+      },
     },
-    async ({ actor, headers }, reply) => {
+    async ({ actor, headers, query }, reply) => {
+      if (query.checksums !== undefined) {
+        const delta = await getSnapshotDelta(database, actor, query.checksums);
+        if (delta === null) return reply.status(204).send(undefined);
+        return reply.type('application/json').send(delta);
+      }
       // The version is read first: a write in between costs one more download, never a stale 304.
-      const version = await getSnapshotVersion(database, actor);
+      const checksums = await getPartitionChecksums(database, actor);
+      const version = createHash('sha256').update(JSON.stringify(checksums)).digest('base64url');
       reply.header('etag', `W/"${version}"`);
       if (headers['if-none-match']?.includes(version)) return reply.status(304).send(undefined);
       return reply.type('application/json').send(streamSnapshot(database, actor));

@@ -1,13 +1,16 @@
 import { PassThrough, type Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
-import { type Database, runInTransaction, type Transaction } from '../../database/connection';
+import {
+  CONSISTENT_READ_OPTIONS,
+  type Database,
+  runInTransaction,
+  type Transaction,
+} from '../../database/connection';
 import { selectJsonArray } from '../../database/json';
 import type { Actor } from '../../http/access';
 import { getCompany } from '../companies/getCompany';
-import { PROJECT_COLUMNS } from '../projects/projectQueries';
-import { isScaffoldInService, SCAFFOLD_COLUMNS } from '../scaffolds/scaffoldQueries';
-import { isOpenOrRetiredLink, TAG_COLUMNS } from '../tags/tagQueries';
 import { getUser } from '../users/getUser';
+import { getRowSource, SNAPSHOT_TABLES } from './snapshotTables';
 
 async function* generateSnapshotJson(
   transaction: Transaction,
@@ -19,27 +22,10 @@ async function* generateSnapshotJson(
   await transaction.execute(sql`set local cursor_tuple_fraction = 1`);
   yield `{"user":${JSON.stringify(user)},"company":${JSON.stringify(company)}`;
 
-  yield ',"projects":';
-  yield* selectJsonArray(
-    transaction,
-    PROJECT_COLUMNS,
-    sql`projects where company_id = ${companyId} order by id`,
-  );
-  // A project's scaffolds resemble each other, so this order compresses best.
-  yield ',"scaffolds":';
-  yield* selectJsonArray(
-    transaction,
-    SCAFFOLD_COLUMNS,
-    sql`scaffolds where company_id = ${companyId} and ${isScaffoldInService}
-      order by project_id, ref_key`,
-  );
-  yield ',"tags":';
-  yield* selectJsonArray(
-    transaction,
-    TAG_COLUMNS,
-    sql`tags left join tag_links on ${isOpenOrRetiredLink}
-      where tags.company_id = ${companyId} order by tags.id`,
-  );
+  for (const [name, definition] of Object.entries(SNAPSHOT_TABLES)) {
+    yield `,"${name}":`;
+    yield* selectJsonArray(transaction, definition.fields, getRowSource(definition, companyId));
+  }
   yield '}';
 }
 
@@ -57,7 +43,7 @@ export function streamSnapshot(database: Database, actor: Actor): Readable {
         output.write(chunk);
       }
     },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    CONSISTENT_READ_OPTIONS,
   ).then(
     () => output.end(),
     (error: unknown) => output.destroy(error as Error),

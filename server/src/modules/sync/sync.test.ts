@@ -1,7 +1,12 @@
-import { snapshotSchema } from '@putlog/domain';
+import {
+  decodeColumnarTable,
+  SNAPSHOT_TABLE_NAMES,
+  snapshotDeltaSchema,
+  snapshotSchema,
+} from '@putlog/domain';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
-import { addMember } from '../../../test/accounts';
+import { addMember, signUpCompany } from '../../../test/accounts';
 import {
   createProject,
   createScaffold,
@@ -20,14 +25,23 @@ const { server, manager, inspector } = setUpTestCompany();
 const getEtag = async () => (await inspector.get('/sync/tags')).headers.get('etag');
 const revalidateSnapshot = (etag) => inspector.get('/sync/tags', { 'if-none-match': etag });
 
+/** Returns the delta with its tables decoded, or null for 204. */
+async function fetchDelta(checksums = '', member = inspector) {
+  const { status, body } = await member.get(`/sync/tags?checksums=${checksums}`);
+  if (status === 204) return null;
+  const delta = snapshotDeltaSchema.parse(body);
+  for (const name of SNAPSHOT_TABLE_NAMES) delta[name] = decodeColumnarTable(delta[name]);
+  return delta;
+}
+
 const BLOCKED_PIDS = sql`select pid from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
 
 /** Requests a snapshot, and commits `interrupt` after it has read the scaffolds but not the tags. */
-async function interruptSnapshot(interrupt) {
+async function interruptSnapshot(interrupt, sendRequest = () => inspector.get('/sync/tags')) {
   let request;
   await runInTransaction(server.database, async (transaction) => {
     await transaction.execute(sql`lock table tag_links`);
-    request = inspector.get('/sync/tags');
+    request = sendRequest();
     // The caller handles a rejection, but only after the commit.
     request.catch(() => undefined);
     await vi.waitUntil(async () => (await transaction.execute(BLOCKED_PIDS)).rowCount, 30_000);
@@ -99,6 +113,103 @@ describe('the snapshot', () => {
 
     expect(outcome).toBeOneOf([503, 'terminated']);
     expect((await inspector.get('/sync/tags')).status).toBe(200);
+  });
+});
+
+describe('a snapshot delta', () => {
+  it('holds, for empty checksums, the snapshot without its linked tags', async () => {
+    const { id: projectId } = await createProject(manager, {
+      lat: 51.5,
+      lng: -0.1,
+      inspectorIds: [inspector.user.id],
+    });
+    await createScaffold(manager, { projectId, tagCode: null, notes: '"語"\n\\' });
+    const scaffold = await createScaffold(manager);
+    server.clock.setTime('2027-01-05T10:11:12.999Z');
+    await replaceTag(manager, scaffold, (await createTagCodes(manager, 1))[0]);
+    await recordInspection(server, inspector, scaffold, {
+      result: 'unsafe',
+      comments: '🚧'.repeat(200),
+    });
+    await recordInspection(server, inspector, await createScaffold(manager), {
+      inspectedAt: '1969-12-31T23:59:59.001Z',
+    });
+    const { body: snapshot } = await inspector.get('/sync/tags');
+
+    expect(await fetchDelta()).toEqual({
+      ...snapshot,
+      tags: snapshot.tags.filter(({ state }) => state !== 'linked'),
+      checksums: expect.stringMatching(/^[\w.-]+$/),
+      unchangedPartitions: [],
+    });
+  });
+
+  it('is 204 while nothing changes, and then holds only the changed partition', async () => {
+    const scaffold = await createScaffold(manager);
+    const { checksums } = await fetchDelta();
+    expect(await fetchDelta(checksums)).toBeNull();
+
+    await recordInspection(server, inspector, scaffold);
+
+    const fullDelta = await fetchDelta();
+    const isInChangedPartition = ({ id }) => id.startsWith(scaffold.id.slice(0, 2));
+    expect(await fetchDelta(checksums)).toEqual({
+      ...fullDelta,
+      projects: fullDelta.projects.filter(isInChangedPartition),
+      scaffolds: fullDelta.scaffolds.filter(isInChangedPartition),
+      tags: [],
+      unchangedPartitions: expect.objectContaining({ length: checksums.split('.').length - 1 }),
+    });
+  });
+
+  it('has the rows of its checksums when a write commits between its queries', async () => {
+    const scaffold = await createScaffold(manager);
+    const closure = { unlinkedAt: scaffold.createdAt, retirementReason: 'lost' };
+    const expectedDelta = await fetchDelta();
+
+    const delta = await interruptSnapshot(
+      (transaction) => unlinkTag(transaction, scaffold.currentTagId, closure),
+      fetchDelta,
+    );
+
+    expect(delta).toEqual(expectedDelta);
+    expect((await fetchDelta(delta.checksums)).tags).toContainEqual(
+      expect.objectContaining({ code: scaffold.currentTagCode, state: 'retired' }),
+    );
+  });
+
+  it('holds a write that commits after a later one and does not raise the version', async () => {
+    const scaffold = await createScaffold(manager);
+    const changes = { location: 'North', version: scaffold.version };
+    const { checksums } = await runInTransaction(server.database, async (transaction) => {
+      await transaction.update(scaffolds).set(changes).where(eq(scaffolds.id, scaffold.id));
+      await createScaffold(manager);
+      return fetchDelta();
+    });
+    expect((await fetchDelta(checksums)).scaffolds).toContainEqual({ ...scaffold, ...changes });
+  });
+
+  it.each(['...', '00', '%00', '%E0%A4%A', "'{,}"])(
+    'is complete for the malformed checksums %s',
+    async (checksums) => {
+      expect(await fetchDelta(checksums)).toEqual(await fetchDelta());
+    },
+  );
+
+  it('is 400 for a repeated checksums parameter', async () => {
+    expect((await inspector.get('/sync/tags?checksums=a&checksums=b')).status).toBe(400);
+  });
+
+  it("holds none of another company's rows, even for that company's checksums", async () => {
+    await createScaffold(manager);
+    const foreignManager = await signUpCompany(server);
+
+    expect(await fetchDelta((await fetchDelta()).checksums, foreignManager)).toMatchObject({
+      projects: [],
+      scaffolds: [],
+      tags: { length: 24 },
+      unchangedPartitions: [],
+    });
   });
 });
 
