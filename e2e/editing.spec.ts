@@ -125,7 +125,7 @@ test('a tag cached as unassigned opens the scaffold that a colleague has linked 
 }) => {
   const [tagCode] = await createTagCodes(manager, 1);
   await signIn(page, manager);
-  await page.route('**/api/sync/tags', (route) => route.abort());
+  await page.route('**/api/sync/tags?*', (route) => route.abort());
   await createScaffold(manager, { tagCode });
   await getControl(page, 'Scan').click();
   await submitTagCode(page, tagCode);

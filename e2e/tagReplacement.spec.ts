@@ -65,7 +65,7 @@ test("a scanned unassigned tag replaces a tag, and a colleague's later replaceme
   await getControl(page, 'Show older').click();
   await expect(getHistoryEntries(page, 'Inspected: Safe')).toHaveCount(21);
 
-  await page.route('**/api/sync/tags', (route) => route.abort());
+  await page.route('**/api/sync/tags?*', (route) => route.abort());
   await replaceTag(manager, (await manager.get(`/scaffolds/${scaffold.id}`)).body, thirdCode);
   await getControl(page, 'Back').click();
   await submitTagCode(page, secondCode);

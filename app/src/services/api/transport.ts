@@ -26,7 +26,6 @@ export interface TransportRequest<Body> extends Pick<
 
 export interface ApiResponse<Body> {
   body: Body;
-  etag: string | null;
   serverTime: number;
 }
 
@@ -87,11 +86,6 @@ export function createTransport(
     // A suspended app handles its response late; that delay must not set the clock back.
     listener.onServerReached(serverTime, Math.min(deviceClock.getTime(), deadline));
 
-    const etag: unknown = response.headers.etag;
-    return {
-      body: parseResponseBody(response, request),
-      etag: typeof etag === 'string' ? etag : null,
-      serverTime,
-    };
+    return { body: parseResponseBody(response, request), serverTime };
   };
 }

@@ -1,4 +1,4 @@
-import type { Snapshot } from '@putlog/domain';
+import { type Snapshot, SNAPSHOT_TABLE_NAMES, type SnapshotTableName } from '@putlog/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { parseJson } from '../parseJson';
@@ -6,16 +6,17 @@ import { getCacheKey } from './storageKeys';
 import { listKeys, removeKeys } from './storedRecord';
 import type { UserStorage } from './UserStorage';
 
-/** In UTF-16 code units. At three bytes each, a chunk stays well below Android's 2 MB per value. */
-const FULL_CHUNK_LENGTH = 200_000;
-const TABLE_NAMES = ['projects', 'scaffolds', 'tags'] as const;
+/**
+ * In UTF-16 code units, and far below Android's 2 MB per value. A changed row rewrites its chunk,
+ * and smaller chunks are slower to read at start.
+ */
+const FULL_CHUNK_LENGTH = 100_000;
 
-type TableName = (typeof TABLE_NAMES)[number];
-type SnapshotTables = Pick<Snapshot, TableName>;
+type SnapshotTables = Pick<Snapshot, SnapshotTableName>;
 
 export const chunkSchema = z.object({
   key: z.string(),
-  table: z.enum(TABLE_NAMES),
+  table: z.enum(SNAPSHOT_TABLE_NAMES),
   rowCount: z.int(),
   isFull: z.boolean(),
 });
@@ -28,39 +29,71 @@ function getChunkPrefix(userId: string): string {
   return getCacheKey(userId, 'chunk/');
 }
 
-/** Returns null when a chunk is missing or damaged. Rows were validated before they were stored. */
-export async function readChunks(
-  { store }: UserStorage,
-  chunks: Chunk[],
-): Promise<SnapshotTables | null> {
-  const texts = await Promise.all(chunks.map(({ key }) => store.getItem(key)));
-  const tables: Record<TableName, object[]> = { projects: [], scaffolds: [], tags: [] };
-  for (const [index, { key, table }] of chunks.entries()) {
-    const rows = parseJson(texts[index] ?? '');
-    if (!Array.isArray(rows)) return null;
-    for (const row of rows as object[]) {
-      tables[table].push(row);
-      chunkKeysByRow.set(row, key);
-    }
+/** Returns the rows of each of `chunks` that `rows` holds whole. */
+function findIntactChunks(rows: object[], chunks: Chunk[]): Map<Chunk, object[]> {
+  const rowsByKey = new Map<string | undefined, object[]>(chunks.map(({ key }) => [key, []]));
+  for (const row of rows) rowsByKey.get(chunkKeysByRow.get(row))?.push(row);
+  const rowsByChunk = new Map<Chunk, object[]>();
+  for (const chunk of chunks) {
+    const chunkRows = rowsByKey.get(chunk.key);
+    if (chunkRows?.length === chunk.rowCount) rowsByChunk.set(chunk, chunkRows);
   }
-  return tables as SnapshotTables;
+  return rowsByChunk;
 }
 
-/** A partial chunk is never kept, so that each table has at most one. */
-function getUnchangedChunks(rows: object[], storedChunks: Chunk[]): Chunk[] {
-  const rowCounts = new Map<string | undefined, number>();
-  for (const row of rows) {
-    const key = chunkKeysByRow.get(row);
-    rowCounts.set(key, (rowCounts.get(key) ?? 0) + 1);
+function countRows(chunks: Chunk[]): number {
+  return chunks.reduce((sum, { rowCount }) => sum + rowCount, 0);
+}
+
+async function readChunk({ store }: UserStorage, { key }: Chunk): Promise<object[] | null> {
+  const rows = parseJson((await store.getItem(key)) ?? '');
+  if (!Array.isArray(rows)) return null;
+  for (const row of rows as object[]) chunkKeysByRow.set(row, key);
+  return rows as object[];
+}
+
+async function readRows(
+  storage: UserStorage,
+  chunks: Chunk[],
+  loadedRows: object[],
+): Promise<object[] | null> {
+  const intactChunks = findIntactChunks(loadedRows, chunks);
+  if (intactChunks.size === chunks.length && countRows(chunks) === loadedRows.length) {
+    return loadedRows;
   }
-  return storedChunks.filter(
-    ({ key, rowCount, isFull }) => isFull && rowCounts.get(key) === rowCount,
+  const chunkRows = await Promise.all(
+    chunks.map(async (chunk) => intactChunks.get(chunk) ?? readChunk(storage, chunk)),
   );
+  return chunkRows.every((rows) => rows !== null) ? chunkRows.flat() : null;
+}
+
+/**
+ * Reads only the chunks that `loadedTables` lack. Returns null when one is missing or damaged. Rows
+ * were validated before they were stored.
+ */
+export async function readChunks(
+  storage: UserStorage,
+  chunks: Chunk[],
+  loadedTables: SnapshotTables | null,
+): Promise<SnapshotTables | null> {
+  const entries = await Promise.all(
+    SNAPSHOT_TABLE_NAMES.map(async (table) => {
+      const tableChunks = chunks.filter((chunk) => chunk.table === table);
+      return [table, await readRows(storage, tableChunks, loadedTables?.[table] ?? [])] as const;
+    }),
+  );
+  return entries.every(([, rows]) => rows) ? (Object.fromEntries(entries) as SnapshotTables) : null;
+}
+
+/** A partial chunk is rewritten along with any other rows, so that each table has at most one. */
+function getUnchangedChunks(rows: object[], storedChunks: Chunk[]): Chunk[] {
+  const chunks = [...findIntactChunks(rows, storedChunks).keys()];
+  return countRows(chunks) === rows.length ? chunks : chunks.filter(({ isFull }) => isFull);
 }
 
 async function writeRows(
   { store, userId }: UserStorage,
-  table: TableName,
+  table: SnapshotTableName,
   rows: object[],
 ): Promise<Chunk[]> {
   const chunks: Chunk[] = [];
@@ -86,7 +119,7 @@ export async function writeChunks(
   storedChunks: Chunk[],
 ): Promise<Chunk[]> {
   const chunks: Chunk[] = [];
-  for (const table of TABLE_NAMES) {
+  for (const table of SNAPSHOT_TABLE_NAMES) {
     const rows: object[] = tables[table];
     const unchangedChunks = getUnchangedChunks(rows, storedChunks);
     const unchangedKeys = new Set<string | undefined>(unchangedChunks.map(({ key }) => key));

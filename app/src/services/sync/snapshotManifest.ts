@@ -26,7 +26,7 @@ export type SnapshotChange = z.infer<typeof snapshotChangeSchema>;
 const manifestSchema = z.object({
   base: z
     .object({
-      etag: z.string().nullable(),
+      checksums: z.string().default(''),
       syncedAt: z.number(),
       user: userSchema,
       company: companySchema,

@@ -1,6 +1,24 @@
-import { type Snapshot, snapshotSchema } from '@putlog/domain';
+import {
+  decodeColumnarTable,
+  PARTITION_PREFIX_LENGTHS,
+  type Snapshot,
+  snapshotDeltaSchema,
+  type SnapshotRowKey,
+  snapshotSchema,
+} from '@putlog/domain';
 import isDeepEqual from 'fast-deep-equal';
-import * as z from 'zod';
+import type * as z from 'zod';
+
+/** A `SnapshotDelta` whose tables are validated rows. */
+export const decodedDeltaSchema = snapshotDeltaSchema
+  .transform((delta): unknown => ({
+    ...delta,
+    projects: decodeColumnarTable(delta.projects),
+    scaffolds: decodeColumnarTable(delta.scaffolds),
+    tags: decodeColumnarTable(delta.tags),
+  }))
+  .pipe(snapshotDeltaSchema.extend(snapshotSchema.shape));
+export type DecodedDelta = z.infer<typeof decodedDeltaSchema>;
 
 /** With duplicate keys, the last row wins. */
 export function indexRows<Row, Key extends keyof Row>(rows: Row[], key: Key): Map<Row[Key], Row> {
@@ -13,43 +31,41 @@ function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
   return previous !== undefined && isDeepEqual(previous, next) ? previous : next;
 }
 
-function createTableSchema<Row extends object>(
-  rowSchema: z.ZodType<Row>,
+function mergeRows<Key extends SnapshotRowKey, Row extends Record<Key, string>>(
   previousRows: Row[],
-  key: keyof Row,
-): z.ZodType<Row[]> {
-  return z.array(z.unknown()).transform((inputs, context) => {
-    const previousRowsByKey: Map<unknown, Row> = indexRows(previousRows, key);
-    const rows: Row[] = [];
-    let reusedCount = 0;
-    for (const input of inputs) {
-      const previous = previousRowsByKey.get((input as Partial<Row> | null)?.[key]);
-      const parsed = isDeepEqual(previous, input) ? previous : rowSchema.safeParse(input).data;
-      if (!parsed) {
-        context.addIssue(`invalid row at index ${rows.length}`);
-        return rows;
-      }
-      // Parsing strips the fields that a newer server has added.
-      const row = reuseIfEqual(previous, parsed);
-      if (row === previous) reusedCount += 1;
-      rows.push(row);
+  receivedRows: Row[],
+  key: Key,
+  unchangedPartitions: Set<string>,
+): Row[] {
+  const prefixLength = PARTITION_PREFIX_LENGTHS[key];
+  const receivedRowsByKey = indexRows(receivedRows, key);
+  const rows: Row[] = [];
+  for (const previous of previousRows) {
+    if (unchangedPartitions.has(previous[key].slice(0, prefixLength))) {
+      rows.push(previous);
+      continue;
     }
-    return reusedCount === rows.length && reusedCount === previousRows.length ? previousRows : rows;
-  });
+    const received = receivedRowsByKey.get(previous[key]);
+    if (received) rows.push(reuseIfEqual(previous, received));
+    receivedRowsByKey.delete(previous[key]);
+  }
+  for (const addedRow of receivedRowsByKey.values()) rows.push(addedRow);
+  const isUnchanged =
+    rows.length === previousRows.length && rows.every((row, index) => row === previousRows[index]);
+  return isUnchanged ? previousRows : rows;
 }
 
 /**
- * Returns a snapshot schema that yields the rows and tables of `previous` wherever the input equals
- * them. An unchanged row thus keeps its identity, and is not validated, assessed or stored again.
+ * Applies `delta` to the snapshot whose checksums it was requested with. An unchanged row or table
+ * keeps its identity, so that it is not assessed or stored again.
  */
-export function createSnapshotSchema(previous: Snapshot | null): z.ZodType<Snapshot> {
-  if (!previous) return snapshotSchema;
-  const { user, company, projects, scaffolds, tags } = snapshotSchema.shape;
-  return z.object({
-    user: user.transform((row) => reuseIfEqual(previous.user, row)),
-    company: company.transform((row) => reuseIfEqual(previous.company, row)),
-    projects: createTableSchema(projects.element, previous.projects, 'id'),
-    scaffolds: createTableSchema(scaffolds.element, previous.scaffolds, 'id'),
-    tags: createTableSchema(tags.element, previous.tags, 'code'),
-  });
+export function applyDelta(previous: Snapshot | null, delta: DecodedDelta): Snapshot {
+  const unchangedPartitions = new Set(delta.unchangedPartitions);
+  return {
+    user: reuseIfEqual(previous?.user, delta.user),
+    company: reuseIfEqual(previous?.company, delta.company),
+    projects: mergeRows(previous?.projects ?? [], delta.projects, 'id', unchangedPartitions),
+    scaffolds: mergeRows(previous?.scaffolds ?? [], delta.scaffolds, 'id', unchangedPartitions),
+    tags: mergeRows(previous?.tags ?? [], delta.tags, 'code', unchangedPartitions),
+  };
 }

@@ -9,6 +9,7 @@ import {
   type SnapshotChange,
   updateManifest,
 } from '../../services/sync/snapshotManifest';
+import { applyDelta } from '../../services/sync/snapshotRows';
 import type { UserStorage } from '../../services/sync/UserStorage';
 import type { AsyncAppThunk } from '../AppThunk';
 import { ignoreFailure } from '../ignoreFailure';
@@ -19,7 +20,7 @@ import { updateSnapshotState } from './snapshotSlice';
 
 interface FetchedSnapshot {
   base: Snapshot;
-  etag: string | null;
+  checksums: string;
   syncedAt: number;
 }
 
@@ -27,26 +28,26 @@ type ChangePredicate = (change: SnapshotChange) => boolean;
 
 function fetchSnapshot(): AsyncAppThunk<FetchedSnapshot> {
   return async (_dispatch, getState, { httpClient }) => {
+    // The delta applies to this base, even if the store adopts another one during the request.
     const previous = getState().snapshot;
-    const { body, etag, serverTime } = await httpClient.requestResponse(
-      snapshotRequests.getSnapshot(previous.base, previous.etag),
+    const { body: delta, serverTime } = await httpClient.requestResponse(
+      snapshotRequests.getSnapshotDelta(previous.checksums),
     );
-    const base = body ?? previous.base;
-    if (!base)
-      throw new AppError('INVALID_RESPONSE', 'unconditional snapshot response has no body');
-    return { base, etag: body ? etag : previous.etag, syncedAt: serverTime };
+    const base = delta ? applyDelta(previous.base, delta) : previous.base;
+    if (!base) throw new AppError('INVALID_RESPONSE', 'response to empty checksums has no body');
+    return { base, checksums: (delta ?? previous).checksums, syncedAt: serverTime };
   };
 }
 
 /** New chunks take effect with the one manifest write, so a kill leaves either snapshot whole. */
 function persistSnapshot(
   storage: UserStorage,
-  { base, etag, syncedAt }: FetchedSnapshot,
+  { base, checksums, syncedAt }: FetchedSnapshot,
   { isUnchanged, isLaterChange }: { isUnchanged: boolean; isLaterChange: ChangePredicate },
 ): AsyncAppThunk {
   return async (dispatch, getState) => {
     const stored = (await readManifest(storage)).base;
-    const isStored = isUnchanged && stored?.etag === etag;
+    const isStored = isUnchanged && stored?.checksums === checksums;
     try {
       const storedChunks = stored?.chunks ?? [];
       const chunks = isStored ? storedChunks : await writeChunks(storage, base, storedChunks);
@@ -54,7 +55,7 @@ function persistSnapshot(
         lockStorage(async () => {
           if (selectUserId(getState()) !== storage.userId) return;
           await updateManifest(storage, ({ changes }) => ({
-            base: { etag, syncedAt, user: base.user, company: base.company, chunks },
+            base: { checksums, syncedAt, user: base.user, company: base.company, chunks },
             changes: changes.filter(isLaterChange),
           }));
           // Another instance's message can have reloaded the earlier changes meanwhile.

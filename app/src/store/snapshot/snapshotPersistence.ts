@@ -21,14 +21,12 @@ export function loadSnapshot(storage: UserStorage): AsyncAppThunk {
     const isNewer = (syncedAt: number): boolean => syncedAt > (getState().snapshot.syncedAt ?? 0);
 
     if (manifest.base && isNewer(manifest.base.syncedAt)) {
-      const { etag, syncedAt, user, company, chunks } = manifest.base;
-      const { snapshot } = getState();
-      const tables =
-        etag && etag === snapshot.etag ? snapshot.base : await readChunks(storage, chunks);
+      const { checksums, syncedAt, user, company, chunks } = manifest.base;
+      const tables = await readChunks(storage, chunks, getState().snapshot.base);
       // A response can have arrived during the read.
       if (tables && isNewer(syncedAt)) {
         const base = { ...tables, user, company };
-        dispatch(updateSnapshotState({ base, etag, syncedAt, changes: manifest.changes }));
+        dispatch(updateSnapshotState({ base, checksums, syncedAt, changes: manifest.changes }));
         return;
       }
     }

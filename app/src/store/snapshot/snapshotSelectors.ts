@@ -1,5 +1,5 @@
 import type { Scaffold, Snapshot, Tag } from '@putlog/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Failure } from '../../services/failure';
 import type { SnapshotChange } from '../../services/sync/snapshotManifest';
 import { indexRows } from '../../services/sync/snapshotRows';
@@ -34,6 +34,25 @@ const selectBaseTagsByCode = createSelector(
   [(state: RootState) => selectBase(state)?.tags],
   (tags = []) => indexRows(tags, 'code'),
 );
+
+const selectBaseScaffoldsByTagCode = createSelector([selectBaseScaffolds], (scaffolds = []) =>
+  indexRows(scaffolds, 'currentTagCode'),
+);
+
+/** Memoised by value, so that a tag keeps its identity when its scaffold changes. */
+const createLinkedTag = weakMapMemoize((code: string, scaffoldId: string): Tag => ({
+  code,
+  state: 'linked',
+  scaffoldId,
+  retirement: null,
+}));
+
+/** The base holds a linked tag only as the `currentTagCode` of its scaffold. */
+function getLinkedTag(scaffold: Scaffold | undefined): Tag | undefined {
+  return scaffold?.currentTagCode
+    ? createLinkedTag(scaffold.currentTagCode, scaffold.id)
+    : undefined;
+}
 
 /** The rows that override the snapshot. A change with an outdated scaffold is ignored whole. */
 const selectChangedRows = createSelector(
@@ -70,15 +89,30 @@ export function selectConfirmedScaffold(
 }
 
 export function selectTag(state: RootState, code: string): Tag | undefined {
-  return selectChangedRows(state).tags.get(code) ?? selectBaseTagsByCode(state).get(code);
+  return (
+    selectChangedRows(state).tags.get(code) ??
+    getLinkedTag(selectBaseScaffoldsByTagCode(state).get(code)) ??
+    selectBaseTagsByCode(state).get(code)
+  );
 }
 
-export const selectTags = createSelector(
+/** Every tag but those that `getLinkedTag` derives. */
+const selectExplicitTagsByCode = createSelector(
   [selectBaseTagsByCode, selectChangedRows],
-  (baseTags, { tags }) => [...new Map([...baseTags, ...tags]).values()],
+  (baseTags, { tags }) => new Map([...baseTags, ...tags]),
+);
+
+export const selectTags = createStableSelector(
+  [selectExplicitTagsByCode, selectBaseScaffolds],
+  (explicitTags, scaffolds = []) => [
+    ...scaffolds
+      .flatMap((scaffold) => getLinkedTag(scaffold) ?? [])
+      .filter(({ code }) => !explicitTags.has(code)),
+    ...explicitTags.values(),
+  ],
 );
 
 export const selectUnassignedTagCount = createSelector(
-  [selectTags],
-  (tags) => tags.filter(({ state }) => state === 'unassigned').length,
+  [selectExplicitTagsByCode],
+  (tags) => [...tags.values()].filter(({ state }) => state === 'unassigned').length,
 );

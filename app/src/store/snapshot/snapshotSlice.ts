@@ -5,9 +5,10 @@ import type { SnapshotChange } from '../../services/sync/snapshotManifest';
 import { resetUserData } from '../session/sessionSlice';
 
 interface SnapshotState {
-  /** The latest response of `GET /sync/tags`. */
+  /** The server's snapshot at the latest refresh, without its linked tags. */
   base: Snapshot | null;
-  etag: string | null;
+  /** Describes `base` to the server, so the two always change together. */
+  checksums: string;
   /** Server time at which `base` was last confirmed. */
   syncedAt: number | null;
   /** Responses received since `base` was requested, oldest first. */
@@ -19,7 +20,7 @@ interface SnapshotState {
 
 const initialState: SnapshotState = {
   base: null,
-  etag: null,
+  checksums: '',
   syncedAt: null,
   changes: [],
   dismantledScaffolds: [],
