@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -16,13 +17,13 @@ const LEADING_BUTTONS = {
   close: { label: 'Close', icon: 'close' },
 } as const;
 
-export function PhoneHeader({
+export const PhoneHeader = memo(function PhoneHeader({
   title,
   caption,
   leading = 'back',
   breadcrumbs,
   actions = [],
-}: HeaderProps): ReactNode {
+}: Omit<HeaderProps, 'wideAccessory'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { goBack } = useNavigate();
   const sideStyle = { width: TOUCH_TARGET.regular * Math.max(1, actions.length) };
@@ -73,7 +74,7 @@ export function PhoneHeader({
       </Row>
     </View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   header: {

@@ -19,7 +19,12 @@ export interface ScreenFrameProps extends HeaderProps, ScreenLayoutOptions {
 }
 
 /** The header, the footer, and the keyboard and safe-area insets of every signed-in screen. */
-export function ScreenFrame({ footer, children, ...props }: ScreenFrameProps): ReactNode {
+export function ScreenFrame({
+  footer,
+  wideAccessory,
+  children,
+  ...props
+}: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -30,7 +35,7 @@ export function ScreenFrame({ footer, children, ...props }: ScreenFrameProps): R
       {isWide ? (
         <View style={[styles.statusBarBackground, { borderTopWidth: insets.top }]}>
           <View style={columnStyle}>
-            <WideHeader {...props} />
+            <WideHeader {...props} wideAccessory={wideAccessory} />
           </View>
         </View>
       ) : (

@@ -40,7 +40,7 @@ export const ProjectRow = memo(function ProjectRow({ project }: { project: Proje
     </>
   );
   const summary = (
-    <Column gap="xs" style={{ alignSelf: 'stretch' }}>
+    <Column gap="xs" style={isWide && { alignSelf: 'stretch' }}>
       <CategoryBar counts={counts} />
       <Text variant="detail" tone="neutral">
         {formatScaffoldCounts(counts)}

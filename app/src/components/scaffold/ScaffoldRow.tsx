@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { type ScaffoldItem, selectTimeContext, useAppSelector } from '../../store';
+import { createStyleCache } from '../../theme/createStyleCache';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { CATEGORY_TONES } from '../status/statusAppearance';
@@ -89,7 +90,7 @@ export const ScaffoldRow = memo(function ScaffoldRow({
 
   const subtitle = joinPhrases([scaffold.location, !isWithinProject && project.name]);
   return (
-    <Card {...pressTarget} style={[styles.card, { borderLeftColor: colors[tone].marker }]}>
+    <Card {...pressTarget} style={getCardStyle(colors[tone].marker)}>
       <Row gap="xs" justify="space-between" isWrapping>
         <Text variant="heading" numberOfLines={2}>
           {scaffold.ref}
@@ -113,7 +114,14 @@ export const ScaffoldRow = memo(function ScaffoldRow({
   );
 });
 
+const getCardStyle = createStyleCache((borderLeftColor: string) => ({
+  gap: 3,
+  paddingVertical: SPACING.md,
+  paddingHorizontal: 14,
+  borderLeftWidth: 5,
+  borderLeftColor,
+}));
+
 const styles = StyleSheet.create({
-  card: { gap: 3, paddingVertical: SPACING.md, paddingHorizontal: 14, borderLeftWidth: 5 },
   statusCell: { alignSelf: 'stretch', rowGap: SPACING.xs, columnGap: SPACING.sm },
 });

@@ -2,6 +2,7 @@ import type { ScaffoldCategory } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScaffoldCounts } from '../../store';
+import { getBackgroundStyle } from '../../theme/colorStyles';
 import { RADIUS } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { CATEGORY_TONES } from './statusAppearance';
@@ -22,10 +23,8 @@ export function CategoryBar({
           key={category}
           style={[
             styles.segment,
-            {
-              flex: byCategory[category],
-              backgroundColor: colors[CATEGORY_TONES[category]].marker,
-            },
+            getBackgroundStyle(colors[CATEGORY_TONES[category]].marker),
+            { flex: byCategory[category] },
           ]}
         />
       ))}

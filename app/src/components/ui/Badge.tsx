@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS, type Tone } from '../../theme/colors';
+import { getBackgroundStyle, getBorderStyle } from '../../theme/colorStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -13,14 +14,18 @@ export interface BadgeProps {
   variant?: 'tinted' | 'filled' | 'outlined';
 }
 
-export function Badge({ label, tone, icon, variant = 'tinted' }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone,
+  icon,
+  variant = 'tinted',
+}: BadgeProps): ReactNode {
   const { fill, text, tint } = useColors()[tone];
   const color = variant === 'filled' ? FIXED_COLORS.white : text;
-  const surfaceStyle = {
-    tinted: { backgroundColor: tint },
-    filled: { backgroundColor: fill },
-    outlined: { borderColor: text },
-  }[variant];
+  const surfaceStyle =
+    variant === 'outlined'
+      ? getBorderStyle(text)
+      : getBackgroundStyle(variant === 'filled' ? fill : tint);
   return (
     <View style={[styles.badge, surfaceStyle]}>
       {icon && <Icon name={icon} size={14} color={color} />}
@@ -29,7 +34,7 @@ export function Badge({ label, tone, icon, variant = 'tinted' }: BadgeProps): Re
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

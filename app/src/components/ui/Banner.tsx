@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { getBackgroundStyle } from '../../theme/colorStyles';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { Button, type ButtonProps } from './Button';
@@ -20,7 +21,7 @@ export interface BannerProps {
 export function Banner({ title, message, tone = 'primary', icon, action }: BannerProps): ReactNode {
   const isDanger = tone === 'danger';
   return (
-    <Row gap="sm" style={[styles.banner, { backgroundColor: useColors()[tone].tint }]}>
+    <Row gap="sm" style={[styles.banner, getBackgroundStyle(useColors()[tone].tint)]}>
       <Icon name={icon ?? (isDanger ? 'alert-circle' : 'information-circle')} tone={tone} />
       <View
         role={isDanger ? 'alert' : undefined}

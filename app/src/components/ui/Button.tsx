@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type Colors, FIXED_COLORS, type Tone } from '../../theme/colors';
+import { getBackgroundStyle, getBorderStyle } from '../../theme/colorStyles';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { type PressTarget, Touchable } from './Touchable';
+import { type LinkOptions, type PressTarget, Touchable } from './Touchable';
 
 /** `inverted` sits on navy, `overlay` on the camera or a photo; `accent` is reserved for Scan. */
 type ButtonVariant = 'filled' | 'outlined' | 'text' | 'accent' | 'inverted' | 'overlay';
 
-export interface ButtonProps extends PressTarget {
+export interface ButtonProps extends PressTarget, LinkOptions {
   label: string;
   /** Replaces `label` for screen readers, where several buttons share one label. */
   accessibilityLabel?: string;
@@ -69,7 +70,11 @@ export function Button({
   style,
   ...pressTarget
 }: ButtonProps): ReactNode {
-  const { color, ...surfaceColors } = getButtonColors(variant, tone, useColors());
+  const {
+    color,
+    backgroundColor,
+    borderColor = 'transparent',
+  } = getButtonColors(variant, tone, useColors());
   return (
     <Touchable
       {...(!isLoading && pressTarget)}
@@ -78,8 +83,9 @@ export function Button({
       disabled={isDisabled}
       style={[
         styles.button,
-        { minHeight: TOUCH_TARGET[size], minWidth: TOUCH_TARGET[size] },
-        surfaceColors,
+        styles[size],
+        getBackgroundStyle(backgroundColor),
+        getBorderStyle(borderColor),
         variant === 'text' && styles.text,
         variant === 'overlay' && styles.overlay,
         isIconOnly && styles.iconOnly,
@@ -113,8 +119,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
-    borderColor: 'transparent',
   },
+  regular: { minWidth: TOUCH_TARGET.regular, minHeight: TOUCH_TARGET.regular },
+  large: { minWidth: TOUCH_TARGET.large, minHeight: TOUCH_TARGET.large },
   label: { fontWeight: '700' },
   text: { paddingHorizontal: SPACING.sm },
   overlay: { borderRadius: RADIUS.pill },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { createStyleCache } from '../../theme/createStyleCache';
 import { SPACING } from '../../theme/tokens';
 
 interface FlexProps extends ViewProps {
@@ -9,29 +10,33 @@ interface FlexProps extends ViewProps {
   flex?: number;
 }
 
+const getFlexStyle = createStyleCache(
+  (
+    gap: FlexProps['gap'],
+    alignItems: FlexProps['align'],
+    justifyContent: FlexProps['justify'],
+    flex: FlexProps['flex'],
+  ) => ({ gap: gap && SPACING[gap], alignItems, justifyContent, flex }),
+);
+
 export function Column({ gap, align, justify, flex, style, ...props }: FlexProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[
-        { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify, flex },
-        style,
-      ]}
-    />
-  );
+  return <View {...props} style={[getFlexStyle(gap, align, justify, flex), style]} />;
 }
 
 export function Row({
+  gap,
+  align = 'center',
+  justify,
+  flex,
   isWrapping,
   style,
   ...props
 }: FlexProps & { isWrapping?: boolean }): ReactNode {
-  return (
-    <Column align="center" {...props} style={[styles.row, isWrapping && styles.wrapping, style]} />
-  );
+  const rowStyle = isWrapping ? styles.wrappingRow : styles.row;
+  return <View {...props} style={[getFlexStyle(gap, align, justify, flex), rowStyle, style]} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap', flexShrink: 1 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
 });

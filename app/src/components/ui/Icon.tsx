@@ -1,9 +1,11 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactNode } from 'react';
+import CODE_POINTS from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import { memo, type ReactNode } from 'react';
+import { Text } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { createStyleCache } from '../../theme/createStyleCache';
 import { useColors } from '../../theme/useTheme';
 
-export type IconName = IoniconsIconName;
+export type IconName = keyof typeof CODE_POINTS;
 
 interface IconProps {
   name: IconName;
@@ -12,8 +14,27 @@ interface IconProps {
   color?: string;
 }
 
-/** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps): ReactNode {
+const getIconStyle = createStyleCache((fontSize: number, color: string) => ({
+  fontFamily: 'Ionicons',
+  fontSize,
+  color,
+}));
+
+/**
+ * Decorative: the control or text beside it carries the accessible name. The package's own
+ * component has inline styles, and its `require` keeps all of react-native-web in the bundle.
+ */
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'neutral',
+  color,
+}: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors[tone].text} />;
-}
+  const style = getIconStyle(size, color ?? colors[tone].text);
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(CODE_POINTS[name])}
+    </Text>
+  );
+});

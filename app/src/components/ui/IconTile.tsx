@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { createStyleCache } from '../../theme/createStyleCache';
 import { useColors } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -10,18 +11,23 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'primary', size = 36 }: IconTileProps): ReactNode {
-  const backgroundColor = useColors()[tone].tint;
+const getTileStyle = createStyleCache((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: size * 0.3,
+  backgroundColor,
+}));
+
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'primary',
+  size = 36,
+}: IconTileProps): ReactNode {
   return (
-    <View
-      style={[
-        styles.tile,
-        { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
-      ]}
-    >
+    <View style={getTileStyle(size, useColors()[tone].tint)}>
       <Icon name={icon} tone={tone} size={Math.round(size * 0.52)} />
     </View>
   );
-}
-
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+});

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '../../theme/colors';
+import { createStyleCache } from '../../theme/createStyleCache';
 import { FONT_FAMILY, TYPOGRAPHY } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 
@@ -13,7 +14,9 @@ interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({
+const getColorStyle = createStyleCache((color: string) => ({ color }));
+
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   color,
@@ -32,12 +35,12 @@ export function Text({
         styles.base,
         styles[variant],
         isCentered && styles.centered,
-        { color: color ?? (tone ? colors[tone].text : colors.text) },
+        getColorStyle(color ?? (tone ? colors[tone].text : colors.text)),
         style,
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

@@ -17,6 +17,9 @@ import { FIXED_COLORS } from '../../theme/colors';
 export interface PressTarget {
   onPress?: () => void;
   to?: Destination;
+}
+
+export interface LinkOptions {
   /** See `createNavigateAction`. */
   shouldPop?: boolean;
 }
@@ -26,9 +29,8 @@ interface SurfaceProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
 }
 
-interface LinkProps extends SurfaceProps {
+interface LinkProps extends SurfaceProps, LinkOptions {
   to: Destination;
-  shouldPop?: boolean;
 }
 
 function PressableSurface({ style, children, ...props }: SurfaceProps): ReactNode {
