@@ -34,7 +34,7 @@ export function createReferenceMatcher(query: string): (normalizedText: string) 
 }
 
 export function compareCodeUnits(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
+  return left < right ? -1 : Number(left !== right);
 }
 
 /** Returns a key whose code-unit order puts S-2 before S-10. */

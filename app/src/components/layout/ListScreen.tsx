@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { SPACING } from '../../theme/tokens';
@@ -11,19 +11,20 @@ import { useScreenLayout } from './useScreenLayout';
 
 const PHONE_VISIBLE_ROW_COUNT = 6;
 
-/** Small batches delay an input little. A smaller window shows blank areas in a fast scroll. */
-const VIRTUALIZATION_PROPS = {
-  initialNumToRender: PHONE_VISIBLE_ROW_COUNT,
-  maxToRenderPerBatch: 3,
-  windowSize: 5,
-  updateCellsBatchingPeriod: 16,
-};
+/** Small batches delay an input little. */
+const BATCH_PROPS = { maxToRenderPerBatch: 3, updateCellsBatchingPeriod: 16 };
+
+/** In screen heights. A fast scroll shows blank areas with a window below `scrolled`. */
+const WINDOW_SIZES = { unscrolled: 2, scrolled: 5 };
 
 interface ListScreenProps<Item> extends ScreenFrameProps, RefreshOptions {
   items: readonly Item[];
   /** While it is being typed, a phone renders only the visible rows. */
   searchQuery?: string;
-  getKey: (item: Item) => string;
+  /** Omitted, rows are keyed by index, so that a search updates them instead of replacing them. */
+  getKey?: (item: Item) => string;
+  /** The rows that fit under `children` on a phone, which the first render includes. */
+  visibleRowCount?: number;
   renderItem: (item: Item) => ReactElement;
   /** On a wide screen, frames the items as a table; `renderItem` then returns a TableRow. */
   columns?: readonly TableColumn[];
@@ -43,6 +44,7 @@ export function ListScreen<Item>({
   items,
   searchQuery,
   getKey,
+  visibleRowCount = PHONE_VISIBLE_ROW_COUNT,
   renderItem,
   columns,
   emptyContent,
@@ -54,6 +56,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   const isWide = useIsWideLayout();
   const isTyping = useIsTyping(searchQuery);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isFullWidth = frameProps.isFullWidth ?? columns !== undefined;
   const { contentStyle } = useScreenLayout({ isFullWidth });
   const refreshControl = useRefreshControl({ onRefresh });
@@ -61,11 +64,14 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps} isFullWidth={isFullWidth}>
       <FlatList
-        {...VIRTUALIZATION_PROPS}
-        data={isTyping && !isWide ? items.slice(0, PHONE_VISIBLE_ROW_COUNT) : items}
+        {...BATCH_PROPS}
+        initialNumToRender={visibleRowCount}
+        windowSize={isScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.unscrolled}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        data={isTyping && !isWide ? items.slice(0, visibleRowCount) : items}
         // Android's default detaches a focused field in the header when it scrolls out of view.
         removeClippedSubviews={false}
-        keyExtractor={getKey}
+        keyExtractor={getKey ?? ((_item, index) => String(index))}
         renderItem={({ item }) => renderItem(item)}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"

@@ -34,6 +34,7 @@ export default function DashboardScreen(): ReactNode {
         },
       ]}
       items={list.items}
+      visibleRowCount={4}
       getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} />}
       emptyContent={hasScaffolds ? <DashboardEmptyState list={list} /> : <OnboardingSteps />}

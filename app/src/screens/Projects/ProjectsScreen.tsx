@@ -76,7 +76,7 @@ export default function ProjectsScreen(): ReactNode {
       items={matchesByFilter[filter]}
       columns={PROJECT_COLUMNS}
       searchQuery={query}
-      getKey={({ id }) => id}
+      visibleRowCount={5}
       renderItem={(project) => <ProjectRow project={project} />}
       emptyContent={<EmptyState {...getEmptyState(query, filter, isManager)} />}
       onRefresh={() => dispatch(refreshSnapshot())}

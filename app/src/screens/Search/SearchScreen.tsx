@@ -1,5 +1,5 @@
-import { formatTagCode, joinPhrases, parseTagCode } from '@putlog/domain';
-import { type ReactNode, useState } from 'react';
+import { formatTagCode, joinPhrases, parseTagCode, type Project } from '@putlog/domain';
+import { memo, type ReactNode, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
@@ -15,6 +15,21 @@ import {
 } from '../../store';
 
 const MAX_PROJECT_RESULT_COUNT = 3;
+
+const ProjectResultRow = memo(function ProjectResultRow({
+  project: { id, name, address, archived },
+}: {
+  project: Project;
+}): ReactNode {
+  return (
+    <ListRow
+      icon="business"
+      title={name}
+      subtitle={joinPhrases([archived ? 'Archived project' : 'Project', address])}
+      to={{ screen: 'ProjectDetail', params: { projectId: id } }}
+    />
+  );
+});
 
 export default function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
@@ -32,7 +47,7 @@ export default function SearchScreen(): ReactNode {
       items={items}
       columns={SCAFFOLD_COLUMNS}
       searchQuery={query}
-      getKey={({ scaffold }) => scaffold.id}
+      visibleRowCount={projects.length === MAX_PROJECT_RESULT_COUNT ? 5 : undefined}
       renderItem={(item) => <ScaffoldRow item={item} />}
       emptyContent={
         hasOtherResults ? null : (
@@ -62,14 +77,8 @@ export default function SearchScreen(): ReactNode {
               to={{ screen: 'ScannedTag', params: { tagCode: unlinkedTag.code } }}
             />
           )}
-          {projects.map(({ id, name, address, archived }) => (
-            <ListRow
-              key={id}
-              icon="business"
-              title={name}
-              subtitle={joinPhrases([archived ? 'Archived project' : 'Project', address])}
-              to={{ screen: 'ProjectDetail', params: { projectId: id } }}
-            />
+          {projects.map((project, index) => (
+            <ProjectResultRow key={index} project={project} />
           ))}
         </RowGroup>
       )}

@@ -78,7 +78,6 @@ export default function TagsScreen(): ReactNode {
       columns={TAG_COLUMNS}
       items={tagsByFilter[filter]}
       searchQuery={query}
-      getKey={({ code }) => code}
       renderItem={(tag) => <TagRow tag={tag} onOpen={setOpenCode} />}
       emptyContent={
         <TagsEmptyState
