@@ -54,7 +54,7 @@ export {
 } from './scaffolds/scaffoldItemSelectors';
 export { selectMatchingScaffoldItems } from './scaffolds/scaffoldSearchSelectors';
 export { selectScaffold, selectScaffoldsByDueTime } from './scaffolds/scaffoldSelectors';
-export { useScaffoldItem } from './scaffolds/useScaffoldItem';
+export { useScaffoldRecheck } from './scaffolds/useScaffoldRecheck';
 export {
   acceptInvite,
   getAuthorizationHeaders,

@@ -1,5 +1,11 @@
-import { type ReactNode, useMemo } from 'react';
-import { type ScaffoldItem, useScaffoldItem } from '../../store';
+import type { ReactNode } from 'react';
+import {
+  type ScaffoldItem,
+  selectScaffoldItem,
+  useAppSelector,
+  useScaffoldRecheck,
+} from '../../store';
+import { Deferred } from '../layout/Deferred';
 import { PendingScreen } from '../layout/PendingScreen';
 
 interface ScaffoldLoaderProps {
@@ -7,9 +13,27 @@ interface ScaffoldLoaderProps {
   children: (item: ScaffoldItem) => ReactNode;
 }
 
+function ScaffoldRecheck({
+  scaffoldId,
+  isCached,
+}: {
+  scaffoldId: string;
+  isCached: boolean;
+}): ReactNode {
+  const { failure, refetch } = useScaffoldRecheck(scaffoldId, isCached);
+  return !isCached && <PendingScreen title="Scaffold" failure={failure} onRetry={refetch} />;
+}
+
+/** Shows the cached scaffold at once, and rechecks it with the server. */
 export function ScaffoldLoader({ scaffoldId, children }: ScaffoldLoaderProps): ReactNode {
-  const { item, failure, refetch } = useScaffoldItem(scaffoldId);
-  // The recheck's own state changes do not render the screen again.
-  const content = useMemo(() => item && children(item), [item, children]);
-  return item ? content : <PendingScreen title="Scaffold" failure={failure} onRetry={refetch} />;
+  const item = useAppSelector((state) => selectScaffoldItem(state, scaffoldId));
+  const isCached = item !== undefined;
+  return (
+    <>
+      {isCached && children(item)}
+      <Deferred isImmediate={!isCached}>
+        <ScaffoldRecheck scaffoldId={scaffoldId} isCached={isCached} />
+      </Deferred>
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import { HISTORY_FILTERS, type HistoryFilter } from '@putlog/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -18,6 +18,9 @@ const FILTER_LABELS: Record<HistoryFilter, string> = {
   tags: 'Tags',
 };
 
+/** The rows after these are rendered in the background, so that they block no input. */
+const IMMEDIATE_ROW_COUNT = 4;
+
 interface HistoryCardProps {
   scaffoldId: string;
   onDownloadRegister: () => void;
@@ -30,6 +33,7 @@ export function HistoryCard({ scaffoldId, onDownloadRegister }: HistoryCardProps
     scaffoldId,
     filter,
   );
+  const rowCount = Math.max(IMMEDIATE_ROW_COUNT, useDeferredValue(entries.length, 0));
   const chips = (
     <FilterChips
       accessibilityLabel="Filter history"
@@ -61,7 +65,7 @@ export function HistoryCard({ scaffoldId, onDownloadRegister }: HistoryCardProps
       {!isWide && chips}
       {entries.length > 0 && (
         <Column role="list" aria-label="History">
-          {entries.map((entry, index) => (
+          {entries.slice(0, rowCount).map((entry, index) => (
             <HistoryRow
               key={`${entry.type} ${entry.id}`}
               entry={entry}

@@ -1,8 +1,9 @@
 import { joinPhrases } from '@putlog/domain';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DownloadRegisterSheet } from '../../components/download/DownloadRegisterSheet';
 import { DraftBanner } from '../../components/inspection/DraftBanner';
 import { UnsentUnsafeBanner } from '../../components/inspection/UnsentUnsafeBanner';
+import { Deferred } from '../../components/layout/Deferred';
 import {
   DOWNLOAD_REGISTER_ACTION,
   type HeaderAction,
@@ -30,8 +31,6 @@ export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
   const { navigate } = useNavigate();
   const requireConnection = useConnectionGuard();
   const [openSheet, setOpenSheet] = useState<'menu' | 'register' | null>(null);
-  // The status is painted first, and the history in the next frame.
-  const hasPainted = useDeferredValue(true, false);
   const isInService = scaffold.status !== 'dismantled';
   const params = { scaffoldId: scaffold.id };
   const closeSheet = (): void => setOpenSheet(null);
@@ -82,9 +81,13 @@ export function ScaffoldOverview({ item }: { item: ScaffoldItem }): ReactNode {
           <UnsentUnsafeBanner scaffoldId={scaffold.id} />
           <DraftBanner scaffoldId={scaffold.id} />
           <ReadOnlyBanner />
-          <ScaffoldAttributes item={item} />
+          <Deferred>
+            <ScaffoldAttributes item={item} />
+          </Deferred>
         </>
-        {hasPainted && <HistoryCard scaffoldId={scaffold.id} onDownloadRegister={openRegister} />}
+        <Deferred>
+          <HistoryCard scaffoldId={scaffold.id} onDownloadRegister={openRegister} />
+        </Deferred>
       </TwoColumns>
       <ScaffoldMenu item={item} isOpen={openSheet === 'menu'} onClose={closeSheet} />
       <DownloadRegisterSheet

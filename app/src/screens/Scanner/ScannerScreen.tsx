@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { ScannerView } from '../../components/scanner/ScannerView';
 import { useCameraState } from '../../components/scanner/useCameraState';
 import { useTagDetection } from '../../components/scanner/useTagDetection';
@@ -38,7 +38,7 @@ export default function ScannerScreen(): ReactNode {
     return () => clearTimeout(timer);
   }, [dismissedPayload]);
 
-  return (
+  const view = (
     <ScannerView
       camera={camera}
       isBusy={state.status === 'busy'}
@@ -78,4 +78,7 @@ export default function ScannerScreen(): ReactNode {
       />
     </ScannerView>
   );
+  // The screen that covers the Scanner is painted before the camera is stopped.
+  const deferredView = useDeferredValue(view);
+  return isFocused ? view : deferredView;
 }

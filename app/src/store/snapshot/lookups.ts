@@ -57,7 +57,8 @@ export function lookUpTag(input: string): AsyncAppThunk<TagLookupResult> {
     if (!code) return { outcome: 'notRecognised' };
     const cachedTag = selectTag(getState(), code);
     if (cachedTag) {
-      dispatch(recheckTag(code)).catch(ignoreFailure);
+      // A later task, so that sending the request does not delay the scaffold's render.
+      setTimeout(() => void dispatch(recheckTag(code)).catch(ignoreFailure));
       return { outcome: 'found', tag: cachedTag };
     }
     try {
