@@ -8,6 +8,8 @@ import { useScreenLayout } from './useScreenLayout';
 
 interface ScreenProps extends ScreenFrameProps, RefreshOptions {
   scrollViewRef?: Ref<ScrollView>;
+  /** A change replaces the content, which then starts at the top. */
+  contentKey?: string;
 }
 
 /** A screen whose children scroll in one spaced column. */
@@ -15,6 +17,7 @@ export function Screen({
   children,
   onRefresh,
   scrollViewRef,
+  contentKey,
   ...frameProps
 }: ScreenProps): ReactNode {
   const isWide = useIsWideLayout();
@@ -23,6 +26,7 @@ export function Screen({
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        key={contentKey}
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

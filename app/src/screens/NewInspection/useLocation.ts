@@ -6,14 +6,14 @@ import { isPositionFresh } from '../../services/isPositionFresh';
 
 const MEASUREMENT_INTERVAL_MS = 2 * MINUTE_MS;
 
-/** Measures the position in the background while the form is open. Null until the first result. */
-export function useLocation(): LocationResult | null {
+/** Measures the position in the background while `isEnabled`. Null until the first result. */
+export function useLocation(isEnabled: boolean): LocationResult | null {
   const { locationProvider, deviceClock } = usePlatformServices();
   const [location, setLocation] = useState<LocationResult | null>(null);
-  const isDenied = location?.status === 'denied';
+  const shouldMeasure = isEnabled && location?.status !== 'denied';
 
   useEffect(() => {
-    if (isDenied) return undefined;
+    if (!shouldMeasure) return undefined;
     const measurePosition = (): void =>
       void locationProvider
         .getCurrentPosition()
@@ -30,7 +30,7 @@ export function useLocation(): LocationResult | null {
     measurePosition();
     const timer = setInterval(measurePosition, MEASUREMENT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isDenied, locationProvider, deviceClock]);
+  }, [shouldMeasure, locationProvider, deviceClock]);
 
   return location;
 }

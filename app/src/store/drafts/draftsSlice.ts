@@ -40,10 +40,13 @@ export const draftsSlice = createSlice({
       const values = { ...draft.values, ...state.unstoredValues[draft.scaffoldId] };
       state.openDrafts[draft.scaffoldId] = { ...draft, values };
     },
-    markDraftSaved(state, { payload: item }: PayloadAction<QueueItem>) {
-      state.savedItems[item.request.scaffoldId] = item;
+    // These two notify subscribers in the next frame, so that a form is not drawn again as it closes.
+    markDraftSaved: {
+      prepare: prepareAutoBatched<QueueItem>(),
+      reducer(state, { payload: item }: PayloadAction<QueueItem>) {
+        state.savedItems[item.request.scaffoldId] = item;
+      },
     },
-    // Subscribers are notified in the next frame, so that a form is not drawn empty as it closes.
     closeDraft: {
       prepare: prepareAutoBatched<string>(),
       reducer(state, { payload: scaffoldId }: PayloadAction<string>) {

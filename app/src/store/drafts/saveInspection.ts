@@ -6,7 +6,7 @@ import { isPositionFresh } from '../../services/isPositionFresh';
 import { readDraft, type StoredDraft } from '../../services/sync/draftStorage';
 import { INITIAL_UPLOAD_PROGRESS, type QueueItem } from '../../services/sync/queueItem';
 import type { AsyncAppThunk } from '../AppThunk';
-import { tickClock } from '../clock/clockThunks';
+import { updateClock } from '../clock/clockThunks';
 import { processQueue } from '../queue/processQueue';
 import { persistQueueItem } from '../queue/queuePersistence';
 import { selectQueueItems } from '../queue/queueSelectors';
@@ -64,7 +64,8 @@ export function saveInspection(
   position: Position | null = null,
 ): AsyncAppThunk<QueueItem> {
   return async (dispatch, getState, { deviceClock }) => {
-    dispatch(tickClock());
+    // The item's write would wait for a write of the clock, so that is left to the next tick.
+    dispatch(updateClock());
     if (!selectWriteAccess(getState()).isAllowed) {
       throw new AppError('SUBSCRIPTION_REQUIRED', 'the company has no write access');
     }

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { QueueItem } from '../../services/sync/queueItem';
 import type { StoredQueue } from '../../services/sync/queueStorage';
@@ -39,9 +39,13 @@ export const queueSlice = createSlice({
       replaceItems(state, copyWithStructuralSharing(original(state.items), payload.items));
       state.unreadableCount = payload.unreadableCount;
     },
-    setQueueItem({ items }, { payload: item }: PayloadAction<QueueItem>) {
-      const index = items.findIndex(({ request }) => request.id === item.request.id);
-      items[index === -1 ? items.length : index] = item;
+    // Subscribers are notified in the next frame, so that a save causes one render.
+    setQueueItem: {
+      prepare: prepareAutoBatched<QueueItem>(),
+      reducer({ items }, { payload: item }: PayloadAction<QueueItem>) {
+        const index = items.findIndex(({ request }) => request.id === item.request.id);
+        items[index === -1 ? items.length : index] = item;
+      },
     },
     removeQueueItem(state, { payload: inspectionId }: PayloadAction<string>) {
       replaceItems(
