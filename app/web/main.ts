@@ -1,10 +1,11 @@
 /// <reference types="vite/client" />
-import { createWebServices } from '../src/platform/web/createWebServices';
-import { renderApp } from './renderApp';
+import { preloadResources } from './preloadResources';
+import './global.css';
 
 // Browsers offer the camera, locks and offline start only in a secure context.
 if (window.isSecureContext) {
-  renderApp(createWebServices());
+  void import('./startApp').then(({ startApp }) => startApp());
+  preloadResources();
 
   // A new release's service worker deletes the lazy chunks of the running release.
   navigator.serviceWorker.addEventListener('controllerchange', () => {

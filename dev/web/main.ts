@@ -1,4 +1,5 @@
 import { createWebServices } from '../../app/src/platform/web/createWebServices';
+import '../../app/web/global.css';
 import { renderApp } from '../../app/web/renderApp';
 import { createBannerPushGateway } from './createBannerPushGateway';
 import { createFrameServices } from './frame/createFrameServices';
