@@ -31,12 +31,12 @@ function encodeValue(field: string, { encoding, origin }: ColumnDefinition): SQL
   return sql`${selectEpochMs(field)} - coalesce(${selectEpochMs(origin)}, 0)`;
 }
 
-/** Returns the JSON of a `columnarTableSchema` that holds `fields` for each row of `source`. */
+/** Returns, in chunks, the JSON of a `columnarTableSchema` with `fields` of each row of `source`. */
 export async function selectColumnarTable(
   transaction: Transaction,
   fields: ColumnarFields,
   source: SQL,
-): Promise<string> {
+): Promise<Buffer[]> {
   const columns = Object.entries(fields).map(([field, value]) => ({
     field,
     ...toColumnDefinition(value),
@@ -52,10 +52,11 @@ export async function selectColumnarTable(
     select ${sql.join(aggregates, sql`, `)}
     from (select ${sql.join(selections, sql`, `)} from ${source}) as records`);
 
-  const valuesByField = getOnlyRow(rows);
-  const columnTexts = columns.map(({ expression, ...header }) => {
-    const values = valuesByField[header.field] ?? '[]';
-    return `${JSON.stringify(header).slice(0, -1)},"values":${values}}`;
-  });
-  return `[${columnTexts.join()}]`;
+  // An idle connection keeps its last result, so the row is removed from it.
+  const valuesByField = getOnlyRow(rows.splice(0));
+  const texts = columns.flatMap(({ expression, ...header }, index) => [
+    `${index === 0 ? '[' : '},'}${JSON.stringify(header).slice(0, -1)},"values":`,
+    valuesByField[header.field] ?? '[]',
+  ]);
+  return [...texts, '}]'].map((text) => Buffer.from(text));
 }

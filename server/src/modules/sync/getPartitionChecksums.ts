@@ -1,5 +1,5 @@
 import type { SnapshotRowKey } from '@putlog/domain';
-import { type SQL, sql } from 'drizzle-orm';
+import { count, type SQL, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { defineQuery } from '../../database/queries';
 import type { Actor } from '../../http/access';
@@ -10,12 +10,18 @@ interface PartitionChecksum {
   partition: string;
   /** The partition, then a 48-bit hash of its rows in base64url. */
   checksum: string;
+  rowCount: number;
 }
 
-/** `xmin` is PostgreSQL's row version: the transaction that last wrote the row. */
+/**
+ * `xmin` is the transaction that last wrote the row. A restored cluster issues the same transaction
+ * ids again, but has another start time.
+ */
+const ROW_VERSION = sql`xmin::text::bigint
+  # (select extract(epoch from pg_postmaster_start_time())::bigint << 32)`;
+
 function selectRowHashes(key: SnapshotRowKey, source: SQL): SQL {
-  return sql`select ${selectPartition(key)},
-    uuid_hash_extended(id, xmin::text::bigint) from ${source}`;
+  return sql`select ${selectPartition(key)}, uuid_hash_extended(id, ${ROW_VERSION}) from ${source}`;
 }
 
 const getChecksumsQuery = defineQuery((executor) => {
@@ -38,6 +44,7 @@ const getChecksumsQuery = defineQuery((executor) => {
       partition: sql<string>`partition`,
       checksum: sql<string>`partition
         || translate(left(encode(int8send(bit_xor(hash)), 'base64'), 8), '+/', '-_')`,
+      rowCount: count(),
     })
     .from(sql`(${sql.join(hashQueries, sql` union all `)}) as hashes (partition, hash)`)
     .groupBy(sql`partition`)

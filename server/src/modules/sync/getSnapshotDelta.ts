@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import { and, sql } from 'drizzle-orm';
 import { selectColumnarTable } from '../../database/columnarTable';
 import {
@@ -13,12 +14,17 @@ import { getPartitionChecksums } from './getPartitionChecksums';
 import { getRowSource, selectPartition, SNAPSHOT_TABLES } from './snapshotTables';
 
 const CHECKSUM_SEPARATOR = '.';
+const MAX_SMALL_DELTA_ROW_COUNT = 1000;
+
+/** Bounds the memory and the connections that many first syncs take. A waiting request holds neither. */
+const largeDeltaSemaphore = new Semaphore(2);
 
 async function readDeltaJson(
   transaction: Transaction,
   actor: Actor,
   clientChecksums: string,
-): Promise<string | null> {
+  maxRowCount: number,
+): Promise<Buffer[] | 'overLimit' | null> {
   const partitions = await getPartitionChecksums(transaction, actor);
   const checksums = partitions.map(({ checksum }) => checksum).join(CHECKSUM_SEPARATOR);
   if (checksums === clientChecksums) return null;
@@ -26,35 +32,47 @@ async function readDeltaJson(
   const knownChecksums = new Set(clientChecksums.split(CHECKSUM_SEPARATOR));
   const unchangedPartitions: string[] = [];
   const changedPartitions: string[] = [];
-  for (const { partition, checksum } of partitions) {
-    (knownChecksums.has(checksum) ? unchangedPartitions : changedPartitions).push(partition);
+  let changedRowCount = 0;
+  for (const { partition, checksum, rowCount } of partitions) {
+    const isKnown = knownChecksums.has(checksum);
+    (isKnown ? unchangedPartitions : changedPartitions).push(partition);
+    if (!isKnown) changedRowCount += rowCount;
   }
+  if (changedRowCount > maxRowCount) return 'overLimit';
 
   const user = await getUser(transaction, actor.userId);
   const company = await getCompany(transaction, actor.companyId);
-  let json = JSON.stringify({ checksums, unchangedPartitions, user, company }).slice(0, -1);
+  const header = JSON.stringify({ checksums, unchangedPartitions, user, company });
+  const chunks: Buffer[] = [Buffer.from(header.slice(0, -1))];
   for (const [name, definition] of Object.entries(SNAPSHOT_TABLES)) {
     const { key, fields, deltaFields, deltaCondition } = definition;
     const isChanged = sql`${selectPartition(key)} = any(${sql.param(changedPartitions)})`;
     const source = getRowSource(definition, actor.companyId, and(deltaCondition, isChanged));
     const table = await selectColumnarTable(transaction, { ...fields, ...deltaFields }, source);
-    json += `,"${name}":${table}`;
+    chunks.push(Buffer.from(`,"${name}":`), ...table);
   }
-  return `${json}}`;
+  return [...chunks, Buffer.from('}')];
 }
 
 /**
- * Returns the actor's `SnapshotDelta` as JSON, or null when `clientChecksums` is current. The
- * checksums and the rows come from one consistent read. A malformed checksum matches no partition.
+ * Returns the actor's `SnapshotDelta` as chunks of JSON, or null when `clientChecksums` is current.
+ * The checksums and the rows come from one consistent read. A malformed checksum matches no
+ * partition. A request whose `signal` aborts while it waits gets no chunks.
  */
-export function getSnapshotDelta(
+export async function getSnapshotDelta(
   database: Database,
   actor: Actor,
   clientChecksums: string,
-): Promise<string | null> {
-  return runInTransaction(
-    database,
-    (transaction) => readDeltaJson(transaction, actor, clientChecksums),
-    CONSISTENT_READ_OPTIONS,
-  );
+  signal: AbortSignal,
+): Promise<Buffer[] | null> {
+  async function readDelta(maxRowCount: number): Promise<Buffer[] | null> {
+    const delta = await runInTransaction(
+      database,
+      (transaction) => readDeltaJson(transaction, actor, clientChecksums, maxRowCount),
+      CONSISTENT_READ_OPTIONS,
+    );
+    if (delta !== 'overLimit') return delta;
+    return largeDeltaSemaphore.runExclusive(() => (signal.aborted ? [] : readDelta(Infinity)));
+  }
+  return readDelta(MAX_SMALL_DELTA_ROW_COUNT);
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { snapshotDeltaSchema, snapshotQuerySchema, snapshotSchema } from '@putlog/domain';
 import * as z from 'zod';
 import type { RoutePlugin } from '../../http/RoutePlugin';
@@ -10,7 +10,7 @@ import { streamSnapshot } from './streamSnapshot';
 export const registerSyncRoutes: RoutePlugin = (server, { database }) => {
   server.get<{
     Querystring: z.infer<typeof snapshotQuerySchema>;
-    Reply: Readable | string | undefined;
+    Reply: Readable | undefined;
   }>(
     '/sync/tags',
     {
@@ -24,11 +24,11 @@ export const registerSyncRoutes: RoutePlugin = (server, { database }) => {
         },
       },
     },
-    async ({ actor, headers, query }, reply) => {
+    async ({ actor, headers, query, signal }, reply) => {
       if (query.checksums !== undefined) {
-        const delta = await getSnapshotDelta(database, actor, query.checksums);
+        const delta = await getSnapshotDelta(database, actor, query.checksums, signal);
         if (delta === null) return reply.status(204).send(undefined);
-        return reply.type('application/json').send(delta);
+        return reply.type('application/json').send(Readable.from(delta));
       }
       // The version is read first: a write in between costs one more download, never a stale 304.
       const checksums = await getPartitionChecksums(database, actor);

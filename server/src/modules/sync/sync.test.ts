@@ -19,6 +19,7 @@ import { runInTransaction } from '../../database/connection';
 import { scaffolds } from '../../database/schema/scaffolds';
 import { runHourlyJob } from '../../jobs/runHourlyJob';
 import { unlinkTag } from '../tags/tagLinks';
+import { getPartitionChecksums } from './getPartitionChecksums';
 
 const { server, manager, inspector } = setUpTestCompany();
 
@@ -34,7 +35,7 @@ async function fetchDelta(checksums = '', member = inspector) {
   return delta;
 }
 
-const BLOCKED_PIDS = sql`select pid from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
+const BLOCKED_PIDS = sql`select distinct pid from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))`;
 
 /** Requests a snapshot, and commits `interrupt` after it has read the scaffolds but not the tags. */
 async function interruptSnapshot(interrupt, sendRequest = () => inspector.get('/sync/tags')) {
@@ -160,6 +161,39 @@ describe('a snapshot delta', () => {
       tags: [],
       unchangedPartitions: expect.objectContaining({ length: checksums.split('.').length - 1 }),
     });
+  });
+
+  it('shares no checksum with one from an earlier start of PostgreSQL', async () => {
+    await createScaffold(manager);
+    const actor = { companyId: inspector.user.companyId, userId: inspector.user.id };
+    const previousChecksums = await getPartitionChecksums(server.database, actor);
+
+    const checksums = await runInTransaction(server.database, async (transaction) => {
+      await transaction.execute(sql`
+        create function pg_postmaster_start_time() returns timestamptz return now();
+        set local search_path = public, pg_catalog`);
+      return getPartitionChecksums(transaction, actor);
+    });
+
+    expect(checksums).toEqual(
+      previousChecksums.map((row) => ({
+        ...row,
+        checksum: expect.not.stringContaining(row.checksum),
+      })),
+    );
+  });
+
+  it('leaves connections for other requests while many large ones are requested', async () => {
+    await createTagCodes(manager, 1000);
+    const expectedDelta = await fetchDelta();
+    const fetchDeltas = () => Promise.all(Array.from({ length: 20 }, () => fetchDelta()));
+
+    const deltas = await interruptSnapshot(async (transaction) => {
+      expect(await fetchDelta(expectedDelta.checksums)).toBeNull();
+      expect((await transaction.execute(BLOCKED_PIDS)).rowCount).toBeLessThanOrEqual(2);
+    }, fetchDeltas);
+
+    expect(deltas).toEqual(Array(20).fill(expectedDelta));
   });
 
   it('has the rows of its checksums when a write commits between its queries', async () => {
