@@ -6,6 +6,7 @@ import { Column } from '../ui/Flex';
 import { type TableColumn, TableFooter, TableHeader } from '../ui/Table';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useIsTyping } from './useIsTyping';
+import { useRecycledKeys } from './useRecycledKeys';
 import { type RefreshOptions, useRefreshControl } from './useRefreshControl';
 import { useScreenLayout } from './useScreenLayout';
 
@@ -21,8 +22,7 @@ interface ListScreenProps<Item> extends ScreenFrameProps, RefreshOptions {
   items: readonly Item[];
   /** While it is being typed, a phone renders only the visible rows. */
   searchQuery?: string;
-  /** Omitted, rows are keyed by index, so that a search updates them instead of replacing them. */
-  getKey?: (item: Item) => string;
+  getKey: (item: Item) => string;
   /** The rows that fit under `children` on a phone, which the first render includes. */
   visibleRowCount?: number;
   renderItem: (item: Item) => ReactElement;
@@ -56,6 +56,7 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactNode {
   const isWide = useIsWideLayout();
   const isTyping = useIsTyping(searchQuery);
+  const getRecycledKey = useRecycledKeys(items, getKey, searchQuery);
   const [isScrolled, setIsScrolled] = useState(false);
   const isFullWidth = frameProps.isFullWidth ?? columns !== undefined;
   const { contentStyle } = useScreenLayout({ isFullWidth });
@@ -71,7 +72,7 @@ export function ListScreen<Item>({
         data={isTyping && !isWide ? items.slice(0, visibleRowCount) : items}
         // Android's default detaches a focused field in the header when it scrolls out of view.
         removeClippedSubviews={false}
-        keyExtractor={getKey ?? ((_item, index) => String(index))}
+        keyExtractor={getRecycledKey}
         renderItem={({ item }) => renderItem(item)}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"

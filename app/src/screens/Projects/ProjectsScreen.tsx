@@ -77,6 +77,7 @@ export default function ProjectsScreen(): ReactNode {
       columns={PROJECT_COLUMNS}
       searchQuery={query}
       visibleRowCount={5}
+      getKey={({ id }) => id}
       renderItem={(project) => <ProjectRow project={project} />}
       emptyContent={<EmptyState {...getEmptyState(query, filter, isManager)} />}
       onRefresh={() => dispatch(refreshSnapshot())}

@@ -27,6 +27,7 @@ export default function LinkTagScreen({ route }: ScreenProps<'LinkTag'>): ReactN
       items={items}
       columns={SCAFFOLD_COLUMNS}
       searchQuery={query}
+      getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} onSelect={selectItem} />}
       emptyContent={
         <EmptyState

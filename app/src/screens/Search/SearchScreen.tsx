@@ -2,6 +2,7 @@ import { formatTagCode, joinPhrases, parseTagCode, type Project } from '@putlog/
 import { memo, type ReactNode, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { useRecycledKeys } from '../../components/layout/useRecycledKeys';
 import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -37,6 +38,7 @@ export default function SearchScreen(): ReactNode {
   const items = useAppSelector((state) => selectMatchingScaffoldItems(state, query));
   const matchingProjects = useAppSelector((state) => selectMatchingProjects(state, query));
   const projects = matchingProjects.slice(0, hasQuery ? MAX_PROJECT_RESULT_COUNT : 0);
+  const getProjectKey = useRecycledKeys(projects, ({ id }) => id, query);
   const tag = useAppSelector((state) => selectTag(state, parseTagCode(query) ?? ''));
   const unlinkedTag = tag?.state === 'linked' ? undefined : tag;
   const hasOtherResults = projects.length > 0 || unlinkedTag !== undefined;
@@ -47,7 +49,7 @@ export default function SearchScreen(): ReactNode {
       items={items}
       columns={SCAFFOLD_COLUMNS}
       searchQuery={query}
-      visibleRowCount={projects.length === MAX_PROJECT_RESULT_COUNT ? 5 : undefined}
+      getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} />}
       emptyContent={
         hasOtherResults ? null : (
@@ -77,8 +79,8 @@ export default function SearchScreen(): ReactNode {
               to={{ screen: 'ScannedTag', params: { tagCode: unlinkedTag.code } }}
             />
           )}
-          {projects.map((project, index) => (
-            <ProjectResultRow key={index} project={project} />
+          {projects.map((project) => (
+            <ProjectResultRow key={getProjectKey(project)} project={project} />
           ))}
         </RowGroup>
       )}

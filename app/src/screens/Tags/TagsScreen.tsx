@@ -78,6 +78,7 @@ export default function TagsScreen(): ReactNode {
       columns={TAG_COLUMNS}
       items={tagsByFilter[filter]}
       searchQuery={query}
+      getKey={({ code }) => code}
       renderItem={(tag) => <TagRow tag={tag} onOpen={setOpenCode} />}
       emptyContent={
         <TagsEmptyState
