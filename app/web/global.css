@@ -43,6 +43,10 @@ body {
   scrollbar-color: #8591a3 transparent;
 }
 
+input::placeholder {
+  text-overflow: ellipsis;
+}
+
 /* This blue has a contrast of at least 3:1 against the page, card and header of both schemes. */
 :focus-visible {
   outline: 3px solid #4d82f3;

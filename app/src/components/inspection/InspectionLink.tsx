@@ -7,22 +7,19 @@ import { Touchable } from '../ui/Touchable';
 
 interface InspectionLinkProps {
   inspection: { id: string; scaffoldId: string };
-  badge?: ReactNode;
   children: ReactNode;
 }
 
 export function InspectionLink({
   inspection: { id: inspectionId, scaffoldId },
-  badge,
   children,
 }: InspectionLinkProps): ReactNode {
   return (
     <Touchable
       to={{ screen: 'InspectionDetail', params: { scaffoldId, inspectionId } }}
-      style={[styles.link, { gap: badge ? SPACING.sm : SPACING.xs }]}
+      style={styles.link}
     >
       <Column flex={1}>{children}</Column>
-      {badge}
       <Icon name="chevron-forward" size={18} />
     </Touchable>
   );
@@ -32,6 +29,7 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.xs,
     minHeight: TOUCH_TARGET.regular,
     margin: -SPACING.xs,
     padding: SPACING.xs,

@@ -8,6 +8,7 @@ import { StatusBadge } from '../../components/status/StatusBadges';
 import { Badge } from '../../components/ui/Badge';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Flex';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import {
@@ -41,10 +42,13 @@ export const QueueItemCard = memo(function QueueItemCard({ item }: { item: Queue
 
   return (
     <Card>
-      <InspectionLink inspection={item.request} badge={resultBadge}>
-        <Text variant="heading" numberOfLines={2}>
-          {item.scaffoldRef}
-        </Text>
+      <InspectionLink inspection={item.request}>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <Text variant="heading" numberOfLines={2}>
+            {item.scaffoldRef}
+          </Text>
+          {resultBadge}
+        </Row>
         <Text variant="detail" tone="neutral">
           {joinPhrases([item.projectName, time])}
         </Text>
