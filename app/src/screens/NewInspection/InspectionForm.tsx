@@ -33,6 +33,7 @@ export function InspectionForm({ item, savedItem, onSaved }: InspectionFormProps
   const scrollViewRef = useRef<ScrollView>(null);
   const form = useInspectionForm({
     scaffoldId: scaffold.id,
+    isSaved: savedItem !== undefined,
     position: location?.status === 'found' ? location.position : null,
     onResultMissing: () => scrollViewRef.current?.scrollTo({ y: 0 }),
     onSaved,

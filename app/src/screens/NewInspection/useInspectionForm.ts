@@ -28,6 +28,7 @@ const SPINNER_DELAY_MS = 150;
 
 interface InspectionFormOptions {
   scaffoldId: string;
+  isSaved: boolean;
   position: Position | null;
   onResultMissing: () => void;
   onSaved: (queueItem: QueueItem) => void;
@@ -44,6 +45,7 @@ export interface InspectionFormState extends FormStatus {
 /** The form's values live in the persisted draft, so that they survive a kill. */
 export function useInspectionForm({
   scaffoldId,
+  isSaved,
   position,
   onResultMissing,
   onSaved,
@@ -62,8 +64,8 @@ export function useInspectionForm({
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(openDraft(scaffoldId));
-    }, [dispatch, scaffoldId]),
+      if (!isSaved) dispatch(openDraft(scaffoldId));
+    }, [dispatch, scaffoldId, isSaved]),
   );
 
   const issues = inspectionFormSchema.safeParse(draft.values).error?.issues ?? [];
