@@ -1,7 +1,7 @@
-import { createStyleCache } from './createStyleCache';
+import { memoizeStyle } from './memoizeStyle';
 
-export const getBackgroundStyle = createStyleCache((backgroundColor?: string) => ({
+export const getBackgroundStyle = memoizeStyle((backgroundColor?: string) => ({
   backgroundColor,
 }));
 
-export const getBorderStyle = createStyleCache((borderColor: string) => ({ borderColor }));
+export const getBorderStyle = memoizeStyle((borderColor: string) => ({ borderColor }));

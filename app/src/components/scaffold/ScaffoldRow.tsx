@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { type ScaffoldItem, selectTimeContext, useAppSelector } from '../../store';
-import { createStyleCache } from '../../theme/createStyleCache';
+import { memoizeStyle } from '../../theme/memoizeStyle';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 import { CATEGORY_TONES } from '../status/statusAppearance';
@@ -114,7 +114,7 @@ export const ScaffoldRow = memo(function ScaffoldRow({
   );
 });
 
-const getCardStyle = createStyleCache((borderLeftColor: string) => ({
+const getCardStyle = memoizeStyle((borderLeftColor: string) => ({
   gap: 3,
   paddingVertical: SPACING.md,
   paddingHorizontal: 14,

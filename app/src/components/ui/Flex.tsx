@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { createStyleCache } from '../../theme/createStyleCache';
+import { memoizeStyle } from '../../theme/memoizeStyle';
 import { SPACING } from '../../theme/tokens';
 
 interface FlexProps extends ViewProps {
@@ -10,7 +10,7 @@ interface FlexProps extends ViewProps {
   flex?: number;
 }
 
-const getFlexStyle = createStyleCache(
+const getFlexStyle = memoizeStyle(
   (
     gap: FlexProps['gap'],
     alignItems: FlexProps['align'],

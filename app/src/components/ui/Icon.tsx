@@ -2,7 +2,7 @@ import CODE_POINTS from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.
 import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { Tone } from '../../theme/colors';
-import { createStyleCache } from '../../theme/createStyleCache';
+import { memoizeStyle } from '../../theme/memoizeStyle';
 import { useColors } from '../../theme/useTheme';
 
 export type IconName = keyof typeof CODE_POINTS;
@@ -14,7 +14,7 @@ interface IconProps {
   color?: string;
 }
 
-const getIconStyle = createStyleCache((fontSize: number, color: string) => ({
+const getIconStyle = memoizeStyle((fontSize: number, color: string) => ({
   fontFamily: 'Ionicons',
   fontSize,
   color,

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../theme/colors';
-import { createStyleCache } from '../../theme/createStyleCache';
+import { memoizeStyle } from '../../theme/memoizeStyle';
 import { useColors } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -11,7 +11,7 @@ interface IconTileProps {
   size?: number;
 }
 
-const getTileStyle = createStyleCache((size: number, backgroundColor: string) => ({
+const getTileStyle = memoizeStyle((size: number, backgroundColor: string) => ({
   width: size,
   height: size,
   alignItems: 'center',

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '../../theme/colors';
-import { createStyleCache } from '../../theme/createStyleCache';
+import { memoizeStyle } from '../../theme/memoizeStyle';
 import { FONT_FAMILY, TYPOGRAPHY } from '../../theme/tokens';
 import { useColors } from '../../theme/useTheme';
 
@@ -14,7 +14,7 @@ interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-const getColorStyle = createStyleCache((color: string) => ({ color }));
+const getColorStyle = memoizeStyle((color: string) => ({ color }));
 
 export const Text = memo(function Text({
   variant = 'body',

@@ -7,7 +7,6 @@ import { AppError } from '../failure';
 import { parseJson } from '../parseJson';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-const NOT_MODIFIED_STATUS = 304;
 
 /** The schema of a 204 response. */
 export const noContentSchema = z.null();
@@ -20,7 +19,7 @@ export interface TransportRequest<Body> extends Pick<
   url: string;
   params?: object;
   headers?: Record<string, string>;
-  /** Validates the response body, which is null for 204 and 304. */
+  /** Validates the response body, which is null for 204. */
   schema: z.ZodType<Body>;
 }
 
@@ -41,9 +40,8 @@ function parseResponseBody<Body>(
   { status, data }: AxiosResponse<string>,
   { url, schema }: TransportRequest<Body>,
 ): Body {
-  if (status >= 300 && status !== NOT_MODIFIED_STATUS) throw parseErrorBody(data);
-  const hasBody = status !== 204 && status !== NOT_MODIFIED_STATUS;
-  const result = schema.safeParse(hasBody ? parseJson(data) : null);
+  if (status >= 300) throw parseErrorBody(data);
+  const result = schema.safeParse(status === 204 ? null : parseJson(data));
   if (result.success) return result.data;
   throw new AppError('INVALID_RESPONSE', `invalid response from ${url}: ${result.error.message}`);
 }

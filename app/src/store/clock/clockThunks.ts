@@ -6,16 +6,16 @@ import { ignoreFailure } from '../ignoreFailure';
 import { setClock } from './clockSlice';
 
 /** Advances `clock`, by default the store's, to the current device time. */
-export function updateClock(clock?: ClockState): AppThunk {
+export function tickClockInMemory(clock?: ClockState): AppThunk {
   return (dispatch, getState, { deviceClock }) => {
     dispatch(setClock(advanceClock(clock ?? getState().clock, deviceClock.getTime())));
   };
 }
 
-/** Like `updateClock`, and persists the result. */
+/** Like `tickClockInMemory`, and persists the result. */
 export function tickClock(clock?: ClockState): AppThunk {
   return (dispatch, getState, { keyValueStore, runCoalesced }) => {
-    dispatch(updateClock(clock));
+    dispatch(tickClockInMemory(clock));
     runCoalesced(CLOCK_KEY, () =>
       clockFormat.writeRecord(keyValueStore, CLOCK_KEY, getState().clock),
     ).catch(ignoreFailure);

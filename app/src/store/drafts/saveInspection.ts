@@ -6,7 +6,7 @@ import { isPositionFresh } from '../../services/isPositionFresh';
 import { readDraft, type StoredDraft } from '../../services/sync/draftStorage';
 import { INITIAL_UPLOAD_PROGRESS, type QueueItem } from '../../services/sync/queueItem';
 import type { AsyncAppThunk } from '../AppThunk';
-import { updateClock } from '../clock/clockThunks';
+import { tickClockInMemory } from '../clock/clockThunks';
 import { processQueue } from '../queue/processQueue';
 import { persistQueueItem } from '../queue/queuePersistence';
 import { selectQueueItems } from '../queue/queueSelectors';
@@ -65,7 +65,7 @@ export function saveInspection(
 ): AsyncAppThunk<QueueItem> {
   return async (dispatch, getState, { deviceClock }) => {
     // The item's write would wait for a write of the clock, so that is left to the next tick.
-    dispatch(updateClock());
+    dispatch(tickClockInMemory());
     if (!selectWriteAccess(getState()).isAllowed) {
       throw new AppError('SUBSCRIPTION_REQUIRED', 'the company has no write access');
     }

@@ -22,7 +22,7 @@ import { tagRequests } from '../../services/api/tagRequests';
 import type { AsyncAppThunk } from '../AppThunk';
 import { refreshSnapshot } from './refreshSnapshot';
 import { type ChangedRows, recordChange } from './snapshotPersistence';
-import { selectConfirmedScaffold } from './snapshotSelectors';
+import { getLinkedTags, selectConfirmedScaffold } from './snapshotSelectors';
 
 function sendWrite<Body>(
   request: ApiRequest<Body>,
@@ -39,10 +39,6 @@ function sendWrite<Body>(
       throw error;
     }
   };
-}
-
-function getLinkedTags({ id, currentTagCode: code }: Scaffold): Tag[] {
-  return code ? [{ code, state: 'linked', scaffoldId: id, retirement: null }] : [];
 }
 
 export function createProject(request: CreateProjectRequest): AsyncAppThunk<Project> {

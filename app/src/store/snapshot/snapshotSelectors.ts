@@ -48,10 +48,8 @@ const createLinkedTag = weakMapMemoize((code: string, scaffoldId: string): Tag =
 }));
 
 /** The base holds a linked tag only as the `currentTagCode` of its scaffold. */
-function getLinkedTag(scaffold: Scaffold | undefined): Tag | undefined {
-  return scaffold?.currentTagCode
-    ? createLinkedTag(scaffold.currentTagCode, scaffold.id)
-    : undefined;
+export function getLinkedTags(scaffold: Scaffold | undefined): Tag[] {
+  return scaffold?.currentTagCode ? [createLinkedTag(scaffold.currentTagCode, scaffold.id)] : [];
 }
 
 /** The rows that override the snapshot. A change with an outdated scaffold is ignored whole. */
@@ -91,12 +89,12 @@ export function selectConfirmedScaffold(
 export function selectTag(state: RootState, code: string): Tag | undefined {
   return (
     selectChangedRows(state).tags.get(code) ??
-    getLinkedTag(selectBaseScaffoldsByTagCode(state).get(code)) ??
+    getLinkedTags(selectBaseScaffoldsByTagCode(state).get(code))[0] ??
     selectBaseTagsByCode(state).get(code)
   );
 }
 
-/** Every tag but those that `getLinkedTag` derives. */
+/** Every tag but those that `getLinkedTags` derives. */
 const selectExplicitTagsByCode = createSelector(
   [selectBaseTagsByCode, selectChangedRows],
   (baseTags, { tags }) => new Map([...baseTags, ...tags]),
@@ -105,9 +103,7 @@ const selectExplicitTagsByCode = createSelector(
 export const selectTags = createStableSelector(
   [selectExplicitTagsByCode, selectBaseScaffolds],
   (explicitTags, scaffolds = []) => [
-    ...scaffolds
-      .flatMap((scaffold) => getLinkedTag(scaffold) ?? [])
-      .filter(({ code }) => !explicitTags.has(code)),
+    ...scaffolds.flatMap(getLinkedTags).filter(({ code }) => !explicitTags.has(code)),
     ...explicitTags.values(),
   ],
 );
