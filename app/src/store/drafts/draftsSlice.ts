@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
+import isDeepEqual from 'fast-deep-equal';
 import type { Draft, DraftValues } from '../../services/sync/draftStorage';
 import type { QueueItem } from '../../services/sync/queueItem';
 import { resetUserData } from '../session/sessionSlice';
@@ -38,7 +39,10 @@ export const draftsSlice = createSlice({
     },
     mergeStoredDraft(state, { payload: draft }: PayloadAction<Draft>) {
       const values = { ...draft.values, ...state.unstoredValues[draft.scaffoldId] };
-      state.openDrafts[draft.scaffoldId] = { ...draft, values };
+      const mergedDraft = { ...draft, values };
+      // Storing an edit usually changes nothing here, and must not render the form again.
+      if (isDeepEqual(original(state)?.openDrafts[draft.scaffoldId], mergedDraft)) return;
+      state.openDrafts[draft.scaffoldId] = mergedDraft;
     },
     // These two notify subscribers in the next frame, so that a form is not drawn again as it closes.
     markDraftSaved: {
