@@ -1,5 +1,6 @@
 import { createScaffold } from '@putlog/server/test/scaffolds';
 import { expect, test } from './support/fixtures';
+import { confirmDialog, signUp } from './support/flows';
 import { getControl } from './support/locators';
 import { signIn, submitSignInForm } from './support/signIn';
 
@@ -57,4 +58,26 @@ test('a scaffold link opened while signed out shows the scaffold after sign-in',
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('S-01');
   await getControl(page, 'Back').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Dashboard');
+});
+
+test('a history entry from before a sign-up or sign-out takes the URL of the screen shown', async ({
+  page,
+}) => {
+  async function expectScreen(path, title) {
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
+    await expect(page).toHaveURL(path);
+  }
+  await page.goto('/sign-in');
+  await signUp(page);
+  await expectScreen('/', 'Dashboard');
+  await page.goForward();
+  await expectScreen('/', 'Dashboard');
+
+  for (const name of ['Projects', 'Settings', 'Sign out']) await getControl(page, name).click();
+  await confirmDialog(page, 'Sign out');
+  await expectScreen('/sign-in', 'Sign in');
+  for (const method of ['goBack', 'reload', 'goBack']) {
+    await page[method]();
+    await expectScreen('/sign-in', 'Sign in');
+  }
 });

@@ -4,8 +4,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { useNotifications } from '../hooks/notifications/useNotifications';
 import { usePlatformServices } from '../hooks/usePlatformServices';
-import { LINKING_CONFIG } from '../navigation/linking';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { useLinkingProps } from '../navigation/useLinkingProps';
 import { selectSession, selectUserId, useAppSelector } from '../store';
 import { useColors } from '../theme/useTheme';
 import { SplashScreen } from './SplashScreen';
@@ -25,17 +25,14 @@ function Navigation(): ReactNode {
   const { background } = useColors();
   const userId = useAppSelector(selectUserId);
   const [isReady, setIsReady] = useState(false);
-  const linking = useMemo(
-    () => ({ prefixes: ['putlog://', serverUrl], config: LINKING_CONFIG }),
-    [serverUrl],
-  );
+  const linkingProps = useLinkingProps(serverUrl);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
   return (
     <NavigationContainer
-      linking={linking}
+      {...linkingProps}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setIsReady(true)}
