@@ -18,9 +18,9 @@ test('resets a password through a single-use link, signed out or signed in', asy
 }) => {
   const { email } = manager.user;
   await page.goto('/sign-in');
-  await getControl(page, 'Forgot password?').click();
-  await expect(page.getByRole('heading', { name: 'Forgot password' })).toBeVisible();
-  await submitForm(page, { Email: email }, 'Send reset link');
+  await submitForm(page, { Email: email }, 'Forgot password?');
+  await expect(page).toHaveURL('/forgot-password');
+  await getControl(page, 'Send reset link').click();
   await expect(page.getByText(`If ${email} has an account`)).toBeVisible();
 
   await page.goto(await getPasswordResetUrl(server));

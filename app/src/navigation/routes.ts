@@ -4,7 +4,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 export interface ScreenParams {
   SignIn: undefined;
   SignUp: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { email?: string } | undefined;
   AcceptInvite: { token: string };
   ResetPassword: { token: string };
   Dashboard: undefined;

@@ -1,4 +1,5 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type NavigationContainer,
   useNavigationContainerRef,
@@ -31,6 +32,9 @@ export function useLinkingProps(serverUrl: string): LinkingProps {
       linking: {
         prefixes: ['putlog://', serverUrl],
         config: LINKING_CONFIG,
+        // Omits the `email` parameter, which would reach the browser's history and server logs.
+        getPathFromState: (state, config) =>
+          getPathFromState(state, config).replace(/\?email=.*/, ''),
         getStateFromPath(path, config) {
           const state = getStateFromPath(path, config);
           // The first URL and a phone's deep link keep their routes, which open after sign-in.

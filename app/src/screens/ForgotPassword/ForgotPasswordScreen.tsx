@@ -7,14 +7,15 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { AuthScreen } from '../../components/layout/AuthScreen';
 import { Button } from '../../components/ui/Button';
+import type { ScreenProps } from '../../navigation/routes';
 import { useRequestPasswordResetMutation } from '../../services/api/passwordsApi';
 
-export default function ForgotPasswordScreen(): ReactNode {
+export default function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactNode {
   const [requestPasswordReset, { data: response, originalArgs: submittedEmail = '', reset }] =
     useRequestPasswordResetMutation();
   const form = useSchemaForm({
     schema: forgotPasswordRequestSchema,
-    defaultValues: { email: '' },
+    defaultValues: { email: route.params?.email ?? '' },
     onSubmit: ({ email }) => requestPasswordReset(email).unwrap(),
   });
   const signInLink = (

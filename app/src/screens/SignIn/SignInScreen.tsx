@@ -34,7 +34,7 @@ export default function SignInScreen(): ReactNode {
       <Button
         label="Forgot password?"
         variant="text"
-        to={{ screen: 'ForgotPassword' }}
+        to={{ screen: 'ForgotPassword', params: { email: form.watch('email') } }}
         style={styles.forgotLink}
       />
       <SubmitButton form={form} label="Sign in" />
