@@ -35,7 +35,7 @@ test(
     }
 
     await requestArchiving();
-    await expect(page.getByRole('dialog')).toContainText('still has scaffolds in service');
+    await expect(page.getByRole('dialog')).toContainText('still has 1 scaffold in service');
 
     await manager.post(`/scaffolds/${scaffold.id}/dismantle`, {});
     await page.reload();

@@ -33,7 +33,7 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
   const { navigate } = useNavigate();
   const requireConnection = useConnectionGuard();
   const list = useProjectScaffolds(project);
-  const toggleArchived = useArchiveAction(project, list.inServiceCount > 0);
+  const toggleArchived = useArchiveAction(project, list.inServiceCount);
   const [openSheet, setOpenSheet] = useState<'menu' | 'images' | 'register' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openRegister = (): void => setOpenSheet('register');

@@ -1,17 +1,17 @@
-import type { Project } from '@putlog/domain';
+import { formatCount, type Project } from '@putlog/domain';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { useToast } from '../../components/overlay/useToast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getErrorMessage, updateProject, useAppDispatch } from '../../store';
+import { updateProject, useAppDispatch } from '../../store';
 
 /** Returns a function that archives `project` after a confirmation, or restores it. */
-export function useArchiveAction(project: Project, hasScaffoldsInService: boolean): () => void {
+export function useArchiveAction(project: Project, inServiceCount: number): () => void {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
 
   async function confirmArchiving(): Promise<boolean> {
-    if (!hasScaffoldsInService) {
+    if (inServiceCount === 0) {
       return confirm({
         icon: 'archive',
         title: `Archive ${project.name}?`,
@@ -22,7 +22,7 @@ export function useArchiveAction(project: Project, hasScaffoldsInService: boolea
     await confirm({
       icon: 'archive',
       title: `${project.name} cannot be archived yet`,
-      message: getErrorMessage({ code: 'PROJECT_HAS_SCAFFOLDS_IN_SERVICE' }),
+      message: `This project still has ${formatCount(inServiceCount, 'scaffold')} in service. Mark ${inServiceCount === 1 ? 'it' : 'them'} dismantled first.`,
       confirmLabel: 'OK',
       cancelLabel: null,
     });
