@@ -36,6 +36,9 @@ test(
     );
     await confirmDialog(page, 'Replace tag');
     await expect(getHistoryEntries(page, 'Tag replaced: lost')).toBeVisible();
+    expect(await getHistoryList(page).innerText()).toContain(
+      `\n${printedCodes[0]} retired\n${printedCodes[1]} linked`,
+    );
     await expect(page).toHaveURL(`/scaffolds/${scaffold.id}`);
 
     await page.goto('/scan');

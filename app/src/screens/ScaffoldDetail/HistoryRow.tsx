@@ -22,12 +22,12 @@ export const HistoryRow = memo(function HistoryRow({ entry, isLast }: HistoryRow
   const time = useAppSelector((state) =>
     formatDateTime(entry.occurredAt, selectTimeContext(state)),
   );
-  const { title, details, icon, tone } = describeHistoryEntry(entry);
+  const { title, details, tagLines = [], icon, tone } = describeHistoryEntry(entry);
   const summary = (
     <>
       <Text variant="strong">{title}</Text>
       <Text variant="small" tone="neutral">
-        {joinPhrases([time, ...details])}
+        {[joinPhrases([time, ...details]), ...tagLines].join('\n')}
       </Text>
     </>
   );

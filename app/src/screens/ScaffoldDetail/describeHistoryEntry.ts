@@ -12,6 +12,8 @@ import type { Tone } from '../../theme/colors';
 interface EntryDescription {
   title: string;
   details: (string | null)[];
+  /** Each starts a line with a tag code, so that the code does not wrap at its hyphen. */
+  tagLines?: string[];
   icon: IconName;
   tone: Tone;
 }
@@ -34,32 +36,32 @@ export function describeHistoryEntry(entry: HistoryEntry): EntryDescription {
       return {
         ...STATUS_APPEARANCE.dismantled,
         title: 'Marked dismantled',
-        details: [
-          entry.actorName,
-          entry.tagCode && `${formatTagCode(entry.tagCode)} returned to spares`,
-        ],
+        details: [entry.actorName],
+        tagLines: entry.tagCode ? [`${formatTagCode(entry.tagCode)} returned to spares`] : [],
       };
     case 'created':
       return {
         icon: entry.tagCode ? 'pricetag' : 'add',
         tone: 'primary',
         title: entry.tagCode ? 'Scaffold added and tag linked' : 'Scaffold added',
-        details: [entry.actorName, entry.tagCode && formatTagCode(entry.tagCode)],
+        details: [entry.actorName],
+        tagLines: entry.tagCode ? [formatTagCode(entry.tagCode)] : [],
       };
     case 'tag_linked':
       return {
         icon: 'pricetag',
         tone: 'primary',
         title: 'Tag linked',
-        details: [entry.actorName, formatTagCode(entry.tagCode)],
+        details: [entry.actorName],
+        tagLines: [formatTagCode(entry.tagCode)],
       };
     case 'tag_replaced':
       return {
         icon: 'swap-horizontal',
         tone: 'primary',
         title: `Tag replaced: ${RETIREMENT_REASON_LABELS[entry.reason].toLowerCase()}`,
-        details: [
-          entry.actorName,
+        details: [entry.actorName],
+        tagLines: [
           `${formatTagCode(entry.previousTagCode)} retired`,
           `${formatTagCode(entry.tagCode)} linked`,
         ],
