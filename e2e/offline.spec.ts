@@ -26,6 +26,15 @@ async function fillUnsafeInspection(page) {
   await expect(getControl(page, /^View photo/)).toHaveCount(2);
 }
 
+/** Opens a new scaffold in `page`, and returns a second tab that shows `path`. */
+async function openTwoTabs(page, manager, path) {
+  const scaffold = await createScaffold(manager);
+  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
+  const otherPage = await page.context().newPage();
+  await otherPage.goto(path);
+  return otherPage;
+}
+
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -93,13 +102,9 @@ test('a draft returns after a reload with its result, ticks, comments and photos
 
 test('a second tab continues a draft, and its form empties when the first tab saves', async ({
   page,
-  context,
   manager,
 }) => {
-  const scaffold = await createScaffold(manager);
-  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
-  const otherPage = await context.newPage();
-  await otherPage.goto('/');
+  const otherPage = await openTwoTabs(page, manager, '/');
   await expect(getControl(otherPage, /^S-01/)).toBeVisible();
 
   await fillUnsafeInspection(page);
@@ -117,10 +122,7 @@ test('two tabs share one queue, send an inspection once and sign out together', 
   context,
   manager,
 }) => {
-  const scaffold = await createScaffold(manager);
-  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
-  const otherPage = await context.newPage();
-  await otherPage.goto('/settings');
+  const otherPage = await openTwoTabs(page, manager, '/settings');
   await getControl(otherPage, /^Sync/).click();
   await expect(otherPage.getByRole('heading', { name: 'Everything sent' })).toBeVisible();
   const uploadStatuses = [];
