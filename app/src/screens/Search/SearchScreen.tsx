@@ -49,6 +49,8 @@ export default function SearchScreen(): ReactNode {
       items={items}
       columns={SCAFFOLD_COLUMNS}
       searchQuery={query}
+      // A full group of projects leaves room for 5 scaffolds.
+      visibleRowCount={projects.length === MAX_PROJECT_RESULT_COUNT ? 5 : undefined}
       getKey={({ scaffold }) => scaffold.id}
       renderItem={(item) => <ScaffoldRow item={item} />}
       emptyContent={

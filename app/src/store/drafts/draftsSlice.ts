@@ -41,7 +41,7 @@ export const draftsSlice = createSlice({
       const values = { ...draft.values, ...state.unstoredValues[draft.scaffoldId] };
       const mergedDraft = { ...draft, values };
       // Storing an edit usually changes nothing here, and must not render the form again.
-      if (isDeepEqual(original(state)?.openDrafts[draft.scaffoldId], mergedDraft)) return;
+      if (isDeepEqual(original(state).openDrafts[draft.scaffoldId], mergedDraft)) return;
       state.openDrafts[draft.scaffoldId] = mergedDraft;
     },
     // These two notify subscribers in the next frame, so that a form is not drawn again as it closes.

@@ -28,10 +28,10 @@ export const selectMatchingScaffoldItems = createSelector(
     const codeFragment = normalizeTagCode(query);
     const isCodeSearch = codeFragment.length >= MIN_TAG_CODE_FRAGMENT_LENGTH;
     return items.filter(
-      ({ scaffold }, index) =>
+      (item, index) =>
         isMatch(searchTexts[index] ?? '') ||
         isReferenceMatch(searchTexts[index] ?? '') ||
-        (isCodeSearch && scaffold.currentTagCode?.includes(codeFragment)),
+        (isCodeSearch && item.scaffold.currentTagCode?.includes(codeFragment)),
     );
   },
 );
