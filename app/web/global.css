@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter/wght.css';
-
 @font-face {
   font-family: Ionicons;
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');

@@ -1,6 +1,6 @@
 /// <reference types="vite/client" />
 import { preloadResources } from './preloadResources';
-import './global.css';
+import './styleSheets';
 
 // Browsers offer the camera, locks and offline start only in a secure context.
 if (window.isSecureContext) {

@@ -1,5 +1,5 @@
 import { createWebServices } from '../../app/src/platform/web/createWebServices';
-import '../../app/web/global.css';
+import '../../app/web/styleSheets';
 import { renderApp } from '../../app/web/renderApp';
 import { createBannerPushGateway } from './createBannerPushGateway';
 import { createFrameServices } from './frame/createFrameServices';
