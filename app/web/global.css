@@ -41,7 +41,7 @@ body {
   scrollbar-color: #8591a3 transparent;
 }
 
-input::placeholder {
+input {
   text-overflow: ellipsis;
 }
 
