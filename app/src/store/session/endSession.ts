@@ -27,12 +27,16 @@ export function endSession(reason: SignOutReason): AsyncAppThunk {
   return (dispatch, _getState, { tokenStore }) =>
     dispatch(
       lockUserStorage(async ({ store, userId }) => {
-        await dispatch(unloadUser(reason));
-        // Another instance may already have signed a different user in.
-        if ((await sessionFormat.readRecord(store, SESSION_KEY))?.id !== userId) return;
-        await store.removeItem(SESSION_KEY);
-        dispatch(notifyInstances('session'));
-        await tokenStore.clearRefreshToken();
+        try {
+          // Another instance may already have signed a different user in.
+          if ((await sessionFormat.readRecord(store, SESSION_KEY))?.id !== userId) return;
+          await store.removeItem(SESSION_KEY);
+          dispatch(notifyInstances('session'));
+          await tokenStore.clearRefreshToken();
+        } finally {
+          // Sign in shows only now, so that closing the app at once cannot restore the session.
+          await dispatch(unloadUser(reason));
+        }
       }),
     );
 }
