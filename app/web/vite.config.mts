@@ -2,6 +2,7 @@ import { mergeConfig, type UserConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { BRAND_COLORS } from '../../domain/src/brand.js';
 import { precompressAssets } from './precompressAssets.mjs';
+import { preloadChunk } from './preloadChunk.mjs';
 import { reactNativeWebConfig } from './reactNativeWebConfig.mjs';
 
 export default mergeConfig(reactNativeWebConfig, {
@@ -11,12 +12,8 @@ export default mergeConfig(reactNativeWebConfig, {
     reportCompressedSize: false,
     // The maps name each module, for readable stack traces, and hold no source text.
     sourcemap: true,
-    modulePreload: {
-      polyfill: false,
-      // Vite puts a chunk's preload table before the banner, which only works on the first line.
-      resolveDependencies: (fileName, dependencies) =>
-        fileName.includes('startApp') ? dependencies : [],
-    },
+    // Vite puts a chunk's preload table before the banner, which only works on the first line.
+    modulePreload: false,
     rolldownOptions: {
       output: {
         sourcemapExcludeSources: true,
@@ -34,6 +31,7 @@ export default mergeConfig(reactNativeWebConfig, {
     },
   },
   plugins: [
+    preloadChunk('startApp'),
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {
