@@ -45,6 +45,21 @@ input {
   text-overflow: ellipsis;
 }
 
+/* A keystroke lays out only a contained input, unless that input is a flex item. */
+div[data-input-container] {
+  display: block;
+}
+
+div[data-input-container] > :is(input, textarea) {
+  display: block;
+  width: 100%;
+}
+
+div[data-input-container] > input {
+  contain: size layout;
+  contain-intrinsic-height: 1lh;
+}
+
 /* This blue has a contrast of at least 3:1 against the page, card and header of both schemes. */
 :focus-visible {
   outline: 3px solid #4d82f3;

@@ -5,6 +5,9 @@ declare module 'react-native' {
   interface PressableStateCallbackType {
     readonly hovered?: boolean;
   }
+  interface ViewProps {
+    dataSet?: Record<string, string>;
+  }
   interface AccessibilityProps {
     'aria-current'?: 'page';
     'aria-describedby'?: string;

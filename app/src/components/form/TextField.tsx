@@ -56,7 +56,7 @@ export function TextField({
           )}
         </Text>
       )}
-      <View style={styles.control}>
+      <View dataSet={{ inputContainer: '' }}>
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}
@@ -98,7 +98,6 @@ export function TextField({
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
-  control: { justifyContent: 'center' },
   input: {
     minHeight: 52,
     paddingLeft: 14,
@@ -119,6 +118,13 @@ const useStyles = createStylesHook((colors) => ({
   withAction: { paddingRight: TOUCH_TARGET.regular + SPACING.xs },
   focused: { borderColor: colors.primary.text },
   invalid: { borderColor: colors.danger.text },
-  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  action: { position: 'absolute', right: 2 },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 14,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  action: { position: 'absolute', top: 2, bottom: 2, right: 2 },
 }));
