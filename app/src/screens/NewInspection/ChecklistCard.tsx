@@ -5,7 +5,7 @@ import {
   createChecklist,
   getUntickedItems,
 } from '@putlog/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ChoiceTile } from '../../components/form/ChoiceTile';
 import { formatTickedCount } from '../../components/inspection/checklistText';
@@ -18,10 +18,13 @@ const MIN_TILE_WIDTH = 140;
 
 interface ChecklistCardProps {
   value: Checklist;
-  onChange: (checklist: Checklist) => void;
+  onChange: (values: { checklist: Checklist }) => void;
 }
 
-export function ChecklistCard({ value, onChange }: ChecklistCardProps): ReactNode {
+export const ChecklistCard = memo(function ChecklistCard({
+  value,
+  onChange,
+}: ChecklistCardProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isComplete = getUntickedItems(value).length === 0;
   return (
@@ -35,7 +38,7 @@ export function ChecklistCard({ value, onChange }: ChecklistCardProps): ReactNod
           variant="outlined"
           size="large"
           style={{ flexGrow: 1 }}
-          onPress={() => onChange(createChecklist(!isComplete))}
+          onPress={() => onChange({ checklist: createChecklist(!isComplete) })}
         />
       }
     >
@@ -47,7 +50,7 @@ export function ChecklistCard({ value, onChange }: ChecklistCardProps): ReactNod
             tone="success"
             label={CHECKLIST_LABELS[item]}
             isChecked={value[item]}
-            onPress={() => onChange({ ...value, [item]: !value[item] })}
+            onPress={() => onChange({ checklist: { ...value, [item]: !value[item] } })}
             style={{
               flexGrow: 1,
               flexBasis: '30%',
@@ -58,4 +61,4 @@ export function ChecklistCard({ value, onChange }: ChecklistCardProps): ReactNod
       </Row>
     </Card>
   );
-}
+});

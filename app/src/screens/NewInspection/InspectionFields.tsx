@@ -51,13 +51,10 @@ export function InspectionFields({ scaffold, form, location }: InspectionFieldsP
       <ResultPicker
         value={values.result}
         error={form.getFieldError('result')}
-        onChange={(result) => form.updateValues({ result })}
+        onChange={form.updateValues}
       />
       {areNotesFirst && <NotesCard form={form} />}
-      <ChecklistCard
-        value={values.checklist}
-        onChange={(checklist) => form.updateValues({ checklist })}
-      />
+      <ChecklistCard value={values.checklist} onChange={form.updateValues} />
       <PhotosCard
         draft={form.draft}
         isCapturing={form.isCapturing}

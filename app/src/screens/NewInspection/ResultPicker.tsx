@@ -1,5 +1,5 @@
 import { INSPECTION_RESULTS, type InspectionResult, STATUS_LABELS } from '@putlog/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { STATUS_APPEARANCE } from '../../components/status/statusAppearance';
@@ -23,10 +23,14 @@ const UNSELECTED_ICONS: Record<InspectionResult, IconName> = {
 interface ResultPickerProps {
   value: InspectionResult | null;
   error: string | undefined;
-  onChange: (result: InspectionResult) => void;
+  onChange: (values: { result: InspectionResult }) => void;
 }
 
-export function ResultPicker({ value, error, onChange }: ResultPickerProps): ReactNode {
+export const ResultPicker = memo(function ResultPicker({
+  value,
+  error,
+  onChange,
+}: ResultPickerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
@@ -43,7 +47,7 @@ export function ResultPicker({ value, error, onChange }: ResultPickerProps): Rea
               key={result}
               role="radio"
               aria-checked={isSelected}
-              onPress={() => onChange(result)}
+              onPress={() => onChange({ result })}
               style={[
                 styles.tile,
                 { minWidth: MIN_TILE_WIDTH * fontScale },
@@ -61,7 +65,7 @@ export function ResultPicker({ value, error, onChange }: ResultPickerProps): Rea
       <FieldMessage error={error} />
     </Column>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   tile: {

@@ -68,6 +68,13 @@ export function useInspectionForm({
     }, [dispatch, scaffoldId, isSaved]),
   );
 
+  const updateValues = useCallback(
+    (values: Partial<DraftValues>) => {
+      if (!isSaving.current) dispatch(updateDraft(scaffoldId, values));
+    },
+    [dispatch, scaffoldId],
+  );
+
   const issues = inspectionFormSchema.safeParse(draft.values).error?.issues ?? [];
   const shownIssues = shouldShowIssues ? issues : [];
 
@@ -117,9 +124,7 @@ export function useInspectionForm({
       (shownIssues.some(({ path }) => path[0] !== 'result')
         ? 'Check the fields marked above.'
         : undefined),
-    updateValues: (values) => {
-      if (!isSaving.current) dispatch(updateDraft(scaffoldId, values));
-    },
+    updateValues,
     getFieldError: (name) => shownIssues.find(({ path }) => path[0] === name)?.message,
     capturePhotos: (source) => {
       setFailureMessage(undefined);

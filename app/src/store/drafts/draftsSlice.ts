@@ -1,5 +1,5 @@
 import { createSlice, original, type PayloadAction, prepareAutoBatched } from '@reduxjs/toolkit';
-import isDeepEqual from 'fast-deep-equal';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Draft, DraftValues } from '../../services/sync/draftStorage';
 import type { QueueItem } from '../../services/sync/queueItem';
 import { resetUserData } from '../session/sessionSlice';
@@ -38,11 +38,13 @@ export const draftsSlice = createSlice({
       state.unstoredValues[scaffoldId] = undefined;
     },
     mergeStoredDraft(state, { payload: draft }: PayloadAction<Draft>) {
-      const values = { ...draft.values, ...state.unstoredValues[draft.scaffoldId] };
-      const mergedDraft = { ...draft, values };
-      // Storing an edit usually changes nothing here, and must not render the form again.
-      if (isDeepEqual(original(state).openDrafts[draft.scaffoldId], mergedDraft)) return;
-      state.openDrafts[draft.scaffoldId] = mergedDraft;
+      const { openDrafts, unstoredValues } = original(state);
+      const values = { ...draft.values, ...unstoredValues[draft.scaffoldId] };
+      // Storing an edit changes no value, and must not render the form's fields again.
+      state.openDrafts[draft.scaffoldId] = copyWithStructuralSharing(openDrafts[draft.scaffoldId], {
+        ...draft,
+        values,
+      });
     },
     // These two notify subscribers in the next frame, so that a form is not drawn again as it closes.
     markDraftSaved: {
