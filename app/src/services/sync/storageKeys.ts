@@ -1,6 +1,7 @@
 export const SESSION_KEY = 'session';
 export const CLOCK_KEY = 'clock';
 export const PREFERENCES_KEY = 'preferences';
+export const CACHE_KEY_PREFIX = 'cache/';
 
 // Without its last argument, each function returns the prefix of all such keys of the user.
 
@@ -14,5 +15,5 @@ export function getDraftKey(userId: string, scaffoldId = ''): string {
 
 /** Sign-out removes these keys, and no others of the user. */
 export function getCacheKey(userId: string, name = ''): string {
-  return `cache/${userId}/${name}`;
+  return `${CACHE_KEY_PREFIX}${userId}/${name}`;
 }

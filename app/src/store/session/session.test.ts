@@ -86,6 +86,8 @@ it('stays signed in after a refresh timeout, a keychain error and a 403 for the 
   await expect(device.dispatch(createProject({ name: 'Refused' }))).rejects.toMatchObject({
     code: 'MANAGER_ROLE_REQUIRED',
   });
+  // Waits for the storage lock, which a sign-out in progress would hold.
+  await device.dispatch(restoreSession());
   expect(getSessionStatus()).toBe('signedIn');
 });
 
@@ -149,6 +151,35 @@ it('signs every tab out offline, clears the cache and ignores a late response', 
   await device.services.tokenStore.writeRefreshToken(inspector.refreshToken);
   await device.restartApp();
   expect(getSessionStatus()).toBe('signedOut');
+});
+
+it('stays signed in until the stored session is removed', async () => {
+  const statuses = [];
+  device.beforeOperation = (name, key) => {
+    if (name === 'removeItem' && key === 'session') statuses.push(getSessionStatus());
+  };
+
+  await device.dispatch(signOut());
+
+  expect([...statuses, getSessionStatus()]).toEqual(['signedIn', 'signedOut']);
+});
+
+it('clears the cache and keeps the queue at the start after a kill during sign-out', async () => {
+  const scaffold = await createScaffold(manager);
+  await device.dispatch(syncNow());
+  device.setConnected(false);
+  await device.inspectScaffold(scaffold);
+  device.beforeOperation = (name, key) => {
+    if (name === 'removeItem' && key.startsWith('cache/')) device.killApp();
+  };
+  await device.dispatch(signOut());
+  expect(device.getStoredKeys('cache/')).not.toEqual([]);
+
+  await device.restartApp();
+
+  expect(getSessionStatus()).toBe('signedOut');
+  expect(device.getStoredKeys('cache/')).toEqual([]);
+  expect(device.getStoredKeys('queue/')).toHaveLength(1);
 });
 
 it('does not start the session while the stored queue cannot be read', async () => {

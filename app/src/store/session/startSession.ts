@@ -2,7 +2,8 @@ import type { SessionResponse, User } from '@putlog/domain';
 import { sessionFormat } from '../../services/sync/deviceRecords';
 import { readDrafts } from '../../services/sync/draftStorage';
 import { readQueue } from '../../services/sync/queueStorage';
-import { SESSION_KEY } from '../../services/sync/storageKeys';
+import { CACHE_KEY_PREFIX, SESSION_KEY } from '../../services/sync/storageKeys';
+import { listKeys, removeKeys } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
 import { restoreClock } from '../clock/clockThunks';
 import { setDraft } from '../drafts/draftsSlice';
@@ -43,7 +44,10 @@ export function restoreSession(): AsyncAppThunk {
             dispatch(restoreClock()),
             dispatch(restorePreferences()),
           ]);
-          await dispatch(user ? loadUser(user) : unloadUser(null));
+          if (user) return dispatch(loadUser(user));
+          await dispatch(unloadUser(null));
+          // A kill during sign-out can leave a cache without a session.
+          await removeKeys(keyValueStore, await listKeys(keyValueStore, CACHE_KEY_PREFIX));
         }),
       );
     } catch {
