@@ -9,13 +9,12 @@ import { createUser } from '../users/createUser';
 import { getUsableInvite } from './getUsableInvite';
 
 export function acceptInvite(
-  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'settings'>,
   { token, name, password }: AcceptInviteRequest,
 ): Promise<Session> {
-  const now = clock.now();
-  const createdAt = toTimestamp(now);
-  return runInTransaction(database, async (transaction) => {
-    const { id, companyId, email, role } = await getUsableInvite(transaction, token, now);
+  const createdAt = toTimestamp(dependencies.clock.now());
+  return runInTransaction(dependencies.database, async (transaction) => {
+    const { id, companyId, email, role } = await getUsableInvite(transaction, dependencies, token);
     const passwordHash = await hash(password);
     const user = await createUser(transaction, {
       companyId,

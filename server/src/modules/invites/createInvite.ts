@@ -96,7 +96,7 @@ export function createInvite(
       .returning();
 
     const invite = toInvite(dependencies, getOnlyRow(rows));
-    const inviteLookup = await getUsableInvite(transaction, token, now);
+    const inviteLookup = await getUsableInvite(transaction, dependencies, token);
     await enqueueEmail(transaction, email, createInviteEmail(inviteLookup, invite.inviteUrl));
     return invite;
   });

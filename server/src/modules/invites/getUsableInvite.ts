@@ -2,14 +2,17 @@ import type { InviteLookup } from '@putlog/domain';
 import { eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { companies, invites, users } from '../../database/schema/accounts';
+import type { ServerDependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
 import { assertLinkUsable } from '../auth/assertLinkUsable';
 import { hashToken } from '../auth/opaqueToken';
+import { deriveInviteToken } from './openInvites';
 
 /** Inside a transaction, the invite stays locked, and therefore usable, until that ends. */
 export async function getUsableInvite(
   executor: QueryExecutor,
+  { clock, settings }: Pick<ServerDependencies, 'clock' | 'settings'>,
   token: string,
-  now: Date,
 ): Promise<InviteLookup & { id: string; companyId: string }> {
   const [invite] = await executor
     .select({
@@ -28,6 +31,8 @@ export async function getUsableInvite(
     .innerJoin(users, eq(users.id, invites.inviterId))
     .where(eq(invites.tokenHash, hashToken(token)))
     .for('update', { of: invites });
-  assertLinkUsable(invite, now);
+  assertLinkUsable(invite, clock.now());
+  if (token !== deriveInviteToken(invite.id, settings.jwtSecret))
+    throw new ApiError('LINK_EXPIRED', 'link was issued before the server secret changed');
   return invite;
 }

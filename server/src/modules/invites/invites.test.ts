@@ -12,6 +12,7 @@ import { raceRequests } from '../../../test/races';
 import { getOutcome } from '../../../test/responses';
 import { setUpTestServer } from '../../../test/testServer';
 import { invites } from '../../database/schema/accounts';
+import { getUsableInvite } from './getUsableInvite';
 import { listInvites } from './listInvites';
 
 describe('invites', () => {
@@ -92,12 +93,15 @@ describe('invites', () => {
     expect(await getOpenInvites()).toEqual([newInvite]);
   });
 
-  it('is listed as expired after jwtSecret changes', async () => {
-    const settings = { ...server.settings, jwtSecret: 'rotated-secret' };
+  it('expires when jwtSecret changes', async () => {
+    const dependencies = { ...server, settings: { ...server.settings, jwtSecret: 'new-secret' } };
 
-    const { items } = await listInvites({ ...server, settings }, manager.user.companyId);
+    const { items } = await listInvites(dependencies, manager.user.companyId);
 
     expect(items).toMatchObject([{ isExpired: true }]);
+    await expect(
+      getUsableInvite(server.database, dependencies, getLinkToken(invite.inviteUrl)),
+    ).rejects.toMatchObject({ code: 'LINK_EXPIRED' });
   });
 
   it('names the cause when the address already has an account', async () => {

@@ -54,7 +54,7 @@ export const registerInviteRoutes: RoutePlugin = (server, dependencies) => {
       config: { access: 'public' },
       schema: { body: linkTokenRequestSchema, response: { 200: inviteLookupSchema } },
     },
-    ({ body }) => getUsableInvite(dependencies.database, body.token, dependencies.clock.now()),
+    ({ body }) => getUsableInvite(dependencies.database, dependencies, body.token),
   );
 
   server.post(
