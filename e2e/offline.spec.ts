@@ -100,6 +100,24 @@ test('a draft returns after a reload with its result, ticks, comments and photos
   await expect(page.locator('img[src^="blob:"]')).toHaveCount(2);
 });
 
+test('a reload of the confirmation opens the scaffold with its pending inspection', async ({
+  page,
+  manager,
+}) => {
+  const scaffold = await createScaffold(manager);
+  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
+  await page.route('**/api/inspections', (route) => route.abort());
+  await saveSafeInspection(page);
+  await expect(page).toHaveURL(/step=saved/);
+
+  await page.reload();
+
+  await expect(page).toHaveURL(`/scaffolds/${scaffold.id}`);
+  await expect(getStatusPanel(page)).toContainText('Pending sync');
+  await getControl(page, 'New inspection').click();
+  await expect(getControl(page, 'Save inspection')).toBeVisible();
+});
+
 test('a second tab continues a draft, and its form empties when the first tab saves', async ({
   page,
   manager,

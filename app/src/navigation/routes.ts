@@ -22,7 +22,8 @@ export interface ScreenParams {
   ScannedTag: { tagCode: string };
   NewScaffold: { projectId?: string; tagCode?: string } | undefined;
   EditScaffold: { scaffoldId: string };
-  NewInspection: { scaffoldId: string };
+  /** `step` is set by Save, so that a restored route does not open an empty form. */
+  NewInspection: { scaffoldId: string; step?: 'saved' };
   InspectionDetail: { scaffoldId: string; inspectionId: string };
   LinkTag: { tagCode: string };
   ReplaceTag: { scaffoldId: string; tagCode?: string };
