@@ -5,10 +5,7 @@ import { expect, test } from './support/fixtures';
 import { waitForServiceWorker } from './support/flows';
 import { getControl, getStatusPanel } from './support/locators';
 import { signIn } from './support/signIn';
-
-function triggerSync(page) {
-  return page.evaluate(() => globalThis.dispatchEvent(new Event('online')));
-}
+import { triggerSync } from './support/sync';
 
 test(
   'a scaffold gets one alert 10 hours before it is due and one when it expires',

@@ -2,6 +2,7 @@ import { createProject, createScaffold, recordInspection } from '@putlog/server/
 import { expect, test } from './support/fixtures';
 import { getControl } from './support/locators';
 import { signIn } from './support/signIn';
+import { triggerSync } from './support/sync';
 
 test('a focused search result keeps its scaffold when a refresh reorders the list', async ({
   page,
@@ -20,7 +21,7 @@ test('a focused search result keeps its scaffold when a refresh reorders the lis
   await rows.first().focus();
 
   await recordInspection(server, manager, otherScaffold, { result: 'unsafe' });
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await triggerSync(page);
   await expect(rows).toHaveText([/^S-02/, /^S-01/]);
   await page.keyboard.press('Enter');
 

@@ -10,6 +10,7 @@ async function* runSteps(page, stepsByName) {
   for (const [name, [path, ...controlNames]] of Object.entries(stepsByName)) {
     await page.goto(path);
     await expect(page).not.toHaveTitle(/^(Putlog|Loading)/);
+    expect((await page.title()).startsWith('Not found'), path).toBe(name === 'not found');
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     yield name;
     for (const controlName of controlNames) {
