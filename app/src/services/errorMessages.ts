@@ -67,6 +67,7 @@ export const ERROR_MESSAGES: Record<FailureCode, string> = {
   INVALID_RESPONSE:
     'Putlog could not be reached. If this Wi-Fi has a login page, sign in to it and try again.',
   PHOTO_FILE_MISSING: 'A photo is no longer on this device, so it could not be sent.',
+  RESULT_OUTDATED: 'The scaffold may have changed since you chose Safe. Check it and choose again.',
   SELECTION_OVER_LIMIT: `Some photos were left out, because an inspection holds ${MAX_PHOTOS_PER_INSPECTION}. Check the ones that were added.`,
   SELECTION_HAS_INVALID_FILES: `Some files were left out, because they could not be read as photos or were over ${MAX_PHOTO_MEGABYTES} MB. Use JPEG, PNG or WebP photos.`,
   SESSION_CHANGED: SIGNED_OUT_MESSAGE,

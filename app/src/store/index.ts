@@ -18,7 +18,11 @@ export {
 } from './clock/timeSelectors';
 export { selectIsOnline } from './connection/connectionSlice';
 export { createAppStore } from './createAppStore';
-export { selectDraft, selectResumableDrafts } from './drafts/draftSelectors';
+export {
+  selectDraft,
+  selectHasOutdatedResult,
+  selectResumableDrafts,
+} from './drafts/draftSelectors';
 export {
   captureDraftPhotos,
   discardDraft,

@@ -4,6 +4,7 @@ import { FormFooter } from '../../components/form/FormFooter';
 import { Screen } from '../../components/layout/Screen';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import {
   discardDraft,
@@ -58,7 +59,11 @@ export function InspectionForm({ item, savedItem, onSaved }: InspectionFormProps
       {...frameProps}
       title="Inspection saved"
       contentKey="saved"
-      footer={<SavedActions scaffoldId={scaffold.id} />}
+      footer={
+        <DoubleTapGuard key="saved">
+          <SavedActions scaffoldId={scaffold.id} />
+        </DoubleTapGuard>
+      }
     >
       <SavedConfirmation item={item} savedItem={savedItem} />
     </Screen>
@@ -72,7 +77,11 @@ export function InspectionForm({ item, savedItem, onSaved }: InspectionFormProps
           : [{ label: 'Discard draft', icon: 'trash-outline', onPress: handleDiscard }]
       }
       scrollViewRef={scrollViewRef}
-      footer={<FormFooter form={form} submitLabel="Save inspection" />}
+      footer={
+        <DoubleTapGuard>
+          <FormFooter form={form} submitLabel="Save inspection" />
+        </DoubleTapGuard>
+      }
     >
       <InspectionFields scaffold={scaffold} form={form} location={location} />
     </Screen>

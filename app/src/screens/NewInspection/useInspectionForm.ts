@@ -22,6 +22,7 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+import { useOutdatedResultMessage } from './useOutdatedResultMessage';
 
 /** A save usually ends sooner, and a render of the form for its spinner would only delay it. */
 const SPINNER_DELAY_MS = 150;
@@ -55,6 +56,7 @@ export function useInspectionForm({
   const showToast = useToast();
   const { haptics } = usePlatformServices();
   const draft = useAppSelector((state) => selectDraft(state, scaffoldId));
+  const outdatedResultMessage = useOutdatedResultMessage(draft);
   const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
@@ -125,7 +127,9 @@ export function useInspectionForm({
         ? 'Check the fields marked above.'
         : undefined),
     updateValues,
-    getFieldError: (name) => shownIssues.find(({ path }) => path[0] === name)?.message,
+    getFieldError: (name) =>
+      (name === 'result' && outdatedResultMessage) ||
+      shownIssues.find(({ path }) => path[0] === name)?.message,
     capturePhotos: (source) => {
       setFailureMessage(undefined);
       setIsCapturing(true);

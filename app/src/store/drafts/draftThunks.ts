@@ -14,7 +14,7 @@ import {
 } from '../../services/sync/draftStorage';
 import type { AppThunk, AsyncAppThunk } from '../AppThunk';
 import { selectNow } from '../clock/clockSlice';
-import { tickClock } from '../clock/clockThunks';
+import { tickClock, tickClockInMemory } from '../clock/clockThunks';
 import { ignoreFailure } from '../ignoreFailure';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectDraft, selectOpenDraft, selectResumableDrafts } from './draftSelectors';
@@ -36,6 +36,7 @@ function persistDraft(
     dispatch(
       lockUserStorage(async (storage) => {
         if (!selectOpenDraft(getState(), scaffoldId)) return [];
+        dispatch(tickClockInMemory());
         const stored = (await readDraft(storage, scaffoldId)) ?? {
           ...createEmptyDraft(scaffoldId),
           inspectionId: createUuid(),
@@ -46,8 +47,8 @@ function persistDraft(
         const draft = { ...stored, values, photos, updatedAt: selectNow(getState()) };
         await writeDraft(storage, draft);
         const hasNewerEdits = getState().drafts.unstoredValues[scaffoldId] !== editedValues;
-        if (!hasNewerEdits) dispatch(markValuesStored(scaffoldId));
         dispatch(mergeStoredDraft(draft));
+        if (!hasNewerEdits) dispatch(markValuesStored(scaffoldId));
         dispatch(notifyInstances('drafts'));
         return photos;
       }),

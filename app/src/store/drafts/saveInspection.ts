@@ -14,7 +14,7 @@ import type { RootState } from '../rootReducer';
 import { selectScaffoldItem } from '../scaffolds/scaffoldItemSelectors';
 import { selectUser, selectWriteAccess } from '../session/sessionSelectors';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
-import { selectDraft } from './draftSelectors';
+import { selectDraft, selectHasOutdatedResult } from './draftSelectors';
 import { closeDraft, markDraftSaved } from './draftsSlice';
 
 function createQueueItem(
@@ -68,6 +68,12 @@ export function saveInspection(
     dispatch(tickClockInMemory());
     if (!selectWriteAccess(getState()).isAllowed) {
       throw new AppError('SUBSCRIPTION_REQUIRED', 'the company has no write access');
+    }
+    if (selectHasOutdatedResult(getState(), scaffoldId)) {
+      throw new AppError(
+        'RESULT_OUTDATED',
+        `the draft of scaffold ${scaffoldId} has an outdated result`,
+      );
     }
     const freshPosition =
       position && isPositionFresh(position, deviceClock.getTime()) ? position : null;
