@@ -53,7 +53,10 @@ test('warns before signing out with an unsent inspection', async ({ page, manage
   await expect(page.getByRole('link', { name: /^Sync/ })).toContainText('1 waiting to sync');
   await getControl(page, 'Sign out').click();
   await expect(page.getByRole('heading', { name: '1 inspection not sent yet' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('not been told about 1 Unsafe result');
   await getControl(page, 'Sign out anyway').click();
 
-  await expect(page.getByText('This device holds 1 unsent inspection.')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    /This device holds 1 unsent inspection\..*1 Unsafe result/,
+  );
 });

@@ -1,5 +1,6 @@
 import { formatCount } from '@putlog/domain';
 import { useConfirm } from '../components/overlay/useConfirm';
+import { formatUnsentUnsafeWarning } from '../components/status/syncText';
 import { selectQueueCounts, signOut, useAppDispatch, useAppSelector } from '../store';
 import { useAsyncAction } from './useAsyncAction';
 
@@ -7,14 +8,14 @@ import { useAsyncAction } from './useAsyncAction';
 export function useSignOut(): () => void {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const unsentCount = useAppSelector(selectQueueCounts).total;
+  const { total: unsentCount, unsentUnsafe } = useAppSelector(selectQueueCounts);
 
   const confirmSignOut = (): Promise<boolean> =>
     unsentCount > 0
       ? confirm({
           title: `${formatCount(unsentCount, 'inspection')} not sent yet`,
           message:
-            'Your work stays on this device, but the office will not get it until you sign in here again.',
+            `${formatUnsentUnsafeWarning(unsentUnsafe)} Your work stays on this device, but the office will not get it until you sign in here again.`.trim(),
           icon: 'cloud-offline',
           tone: 'danger',
           confirmLabel: 'Sign out anyway',

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { selectIsOnline, selectQueueCounts, useAppSelector } from '../../store';
 import { Banner } from '../ui/Banner';
 import type { ButtonProps } from '../ui/Button';
-import { formatQueuedCount, formatRejectedCount, selectStaleDataLabel } from './syncText';
+import {
+  formatQueuedCount,
+  formatRejectedCount,
+  formatUnsentUnsafeWarning,
+  selectStaleDataLabel,
+} from './syncText';
 
 const VIEW_ACTION: ButtonProps = {
   label: 'View',
@@ -15,13 +20,14 @@ const VIEW_ACTION: ButtonProps = {
 export function SyncBanner(): ReactNode {
   const isOnline = useAppSelector(selectIsOnline);
   const staleDataLabel = useAppSelector(selectStaleDataLabel);
-  const { total, rejected } = useAppSelector(selectQueueCounts);
+  const { total, rejected, unsentUnsafe } = useAppSelector(selectQueueCounts);
+  const unsafeWarning = formatUnsentUnsafeWarning(unsentUnsafe);
   if (rejected > 0) {
     return (
       <Banner
         tone="danger"
         title={formatRejectedCount(rejected)}
-        message="Choose View to see why and what to do."
+        message={unsafeWarning || 'Choose View to see why and what to do.'}
         action={VIEW_ACTION}
       />
     );
@@ -34,7 +40,9 @@ export function SyncBanner(): ReactNode {
     title !== '' && (
       <Banner
         icon={isOnline ? 'cloud-upload' : 'cloud-offline'}
+        tone={unsafeWarning ? 'danger' : 'primary'}
         title={title}
+        message={unsafeWarning || undefined}
         action={VIEW_ACTION}
       />
     )

@@ -1,5 +1,6 @@
 import { formatCount } from '@putlog/domain';
 import type { ReactNode } from 'react';
+import { formatUnsentUnsafeWarning } from '../../components/status/syncText';
 import { Banner } from '../../components/ui/Banner';
 import { selectSession, useAppSelector } from '../../store';
 
@@ -12,8 +13,8 @@ const TITLES_BY_REASON = {
 /** Explains a sign-out that the user did not ask for, or that left inspections unsent. */
 export function SignedOutNotice(): ReactNode {
   const session = useAppSelector(selectSession);
-  if (session.status !== 'signedOut' || session.reason === null) return null;
-  const { reason, unsentCount } = session;
+  if (session.status !== 'signedOut' || session.notice === null) return null;
+  const { reason, unsentCount, unsentUnsafeCount } = session.notice;
   if (reason === 'requested' && unsentCount === 0) return null;
   const instruction =
     reason === 'deactivated'
@@ -21,10 +22,11 @@ export function SignedOutNotice(): ReactNode {
       : 'Sign in again';
   return (
     <Banner
+      tone={unsentUnsafeCount > 0 ? 'danger' : 'primary'}
       title={TITLES_BY_REASON[reason]}
       message={
         unsentCount > 0
-          ? `This device holds ${formatCount(unsentCount, 'unsent inspection')}. ${instruction} to send ${unsentCount === 1 ? 'it' : 'them'}.`
+          ? `This device holds ${formatCount(unsentCount, 'unsent inspection')}. ${instruction} to send ${unsentCount === 1 ? 'it' : 'them'}. ${formatUnsentUnsafeWarning(unsentUnsafeCount)}`.trim()
           : `${instruction}.`
       }
     />

@@ -62,7 +62,7 @@ it('signs out a deactivated user', async () => {
   await manager.patch(`/members/${member.user.id}`, { active: false });
 
   await expect(startDownload()).rejects.toMatchObject({ code: 'USER_DEACTIVATED' });
-  await expect.poll(() => device.select(selectSession).reason).toBe('deactivated');
+  await expect.poll(() => device.select(selectSession).notice?.reason).toBe('deactivated');
 });
 
 it('neither refreshes nor signs out on a 401 from a Wi-Fi login page', async () => {

@@ -5,6 +5,15 @@ import { defineRecordFormat } from './storedRecord';
 /** The signed-in user. Without this record the app never uses a refresh token. */
 export const sessionFormat = defineRecordFormat(1, userSchema);
 
+const signOutNoticeSchema = z.object({
+  reason: z.enum(['requested', 'expired', 'deactivated']),
+  unsentCount: z.int(),
+  unsentUnsafeCount: z.int(),
+});
+export type SignOutNotice = z.infer<typeof signOutNoticeSchema>;
+
+export const signOutNoticeFormat = defineRecordFormat(1, signOutNoticeSchema);
+
 export const clockFormat = defineRecordFormat<ClockState>(
   1,
   z.object({

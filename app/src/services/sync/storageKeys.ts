@@ -1,4 +1,5 @@
 export const SESSION_KEY = 'session';
+export const SIGN_OUT_NOTICE_KEY = 'signOutNotice';
 export const CLOCK_KEY = 'clock';
 export const PREFERENCES_KEY = 'preferences';
 export const CACHE_KEY_PREFIX = 'cache/';

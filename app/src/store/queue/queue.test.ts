@@ -282,7 +282,10 @@ describe('order and ownership', () => {
     await queueInspection(firstScaffold);
     await queueInspection(secondScaffold, { photoCount: 1 });
     await device.dispatch(signOut());
-    expect(device.select(selectSession)).toMatchObject({ status: 'signedOut', unsentCount: 2 });
+    expect(device.select(selectSession)).toMatchObject({
+      status: 'signedOut',
+      notice: { unsentCount: 2 },
+    });
 
     device.interceptRequest = ({ url }) => (url === '/auth/logout' ? dropRequest() : null);
     device.setConnected(true);

@@ -23,6 +23,7 @@ export const selectQueueCounts = createStableSelector(
   (items, unreadable) => ({
     total: items.length,
     rejected: items.filter((item) => getRejectionCode(item) !== null).length,
+    unsentUnsafe: items.filter(isUnsentUnsafeResult).length,
     unreadable,
   }),
 );

@@ -1,20 +1,24 @@
 import { baseApi } from '../../services/api/baseApi';
-import { sessionFormat } from '../../services/sync/deviceRecords';
-import { getCacheKey, SESSION_KEY } from '../../services/sync/storageKeys';
+import {
+  sessionFormat,
+  type SignOutNotice,
+  signOutNoticeFormat,
+} from '../../services/sync/deviceRecords';
+import { getCacheKey, SESSION_KEY, SIGN_OUT_NOTICE_KEY } from '../../services/sync/storageKeys';
 import { listKeys, removeKeys } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
-import { selectQueueItems } from '../queue/queueSelectors';
+import { ignoreFailure } from '../ignoreFailure';
+import { selectQueueCounts } from '../queue/queueSelectors';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectUserId } from './sessionSelectors';
-import { resetUserData, setSession, type SignOutReason } from './sessionSlice';
+import { resetUserData, setSession } from './sessionSlice';
 
 /** Removes the user from this instance, and their cached lists from storage. Needs the lock. */
-export function unloadUser(reason: SignOutReason | null): AsyncAppThunk {
+export function unloadUser(notice: SignOutNotice | null): AsyncAppThunk {
   return async (dispatch, getState, { httpClient, keyValueStore }) => {
     const userId = selectUserId(getState());
-    const unsentCount = selectQueueItems(getState()).length;
     httpClient.clearSession();
-    dispatch(setSession({ status: 'signedOut', reason, unsentCount }));
+    dispatch(setSession({ status: 'signedOut', notice }));
     if (!userId) return;
     dispatch(resetUserData());
     dispatch(baseApi.util.resetApiState());
@@ -23,19 +27,25 @@ export function unloadUser(reason: SignOutReason | null): AsyncAppThunk {
 }
 
 /** Signs the user out of every app instance. Their queue and drafts stay in storage. */
-export function endSession(reason: SignOutReason): AsyncAppThunk {
-  return (dispatch, _getState, { tokenStore }) =>
+export function endSession(reason: SignOutNotice['reason']): AsyncAppThunk {
+  return (dispatch, getState, { tokenStore }) =>
     dispatch(
       lockUserStorage(async ({ store, userId }) => {
+        const { total, unsentUnsafe } = selectQueueCounts(getState());
+        const notice = { reason, unsentCount: total, unsentUnsafeCount: unsentUnsafe };
         try {
           // Another instance may already have signed a different user in.
           if ((await sessionFormat.readRecord(store, SESSION_KEY))?.id !== userId) return;
           await store.removeItem(SESSION_KEY);
+          if (total > 0)
+            await signOutNoticeFormat
+              .writeRecord(store, SIGN_OUT_NOTICE_KEY, notice)
+              .catch(ignoreFailure);
           dispatch(notifyInstances('session'));
           await tokenStore.clearRefreshToken();
         } finally {
           // Sign in shows only now, so that closing the app at once cannot restore the session.
-          await dispatch(unloadUser(reason));
+          await dispatch(unloadUser(notice));
         }
       }),
     );

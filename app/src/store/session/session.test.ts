@@ -13,6 +13,7 @@ import {
   selectSession,
   selectWasJobTitleAsked,
   setAppearance,
+  signIn,
   signOut,
   signUp,
   syncNow,
@@ -97,7 +98,7 @@ it('signs out on a second 401 after the refresh', async () => {
 
   await device.dispatch(syncNow());
 
-  await expect.poll(() => device.select(selectSession).reason).toBe('expired');
+  await expect.poll(() => device.select(selectSession).notice?.reason).toBe('expired');
   expect(device.countRequests('/auth/refresh')).toBe(1);
 });
 
@@ -114,23 +115,29 @@ it.each([
 
   await device.restoreConnection();
 
-  await expect.poll(() => device.select(selectSession).reason).toBe('expired');
+  await expect.poll(() => device.select(selectSession).notice?.reason).toBe('expired');
   expect(await getInspections(manager, scaffold)).toEqual([]);
   expect(device.getStoredKeys('queue/')).toHaveLength(1);
 });
 
-it('tells a deactivated user how many inspections are unsent', async () => {
+it('tells a deactivated user how many inspections are unsent, until the next sign-in', async () => {
   const member = await addMember(server, manager);
   const scaffold = await createScaffold(manager);
   device = await createDevice(server, member);
   await manager.patch(`/members/${member.user.id}`, { active: false });
 
-  await device.inspectScaffold(scaffold);
+  await device.inspectScaffold(scaffold, { result: 'unsafe' });
   await device.dispatch(syncNow());
 
-  await expect
-    .poll(() => device.select(selectSession))
-    .toEqual({ status: 'signedOut', reason: 'deactivated', unsentCount: 1 });
+  const notice = { reason: 'deactivated', unsentCount: 1, unsentUnsafeCount: 1 };
+  await expect.poll(() => device.select(selectSession)).toEqual({ status: 'signedOut', notice });
+  await device.restartApp();
+  expect(device.select(selectSession).notice).toEqual(notice);
+
+  await device.dispatch(signIn({ email: manager.user.email, password: TEST_PASSWORD }));
+  await device.dispatch(signOut());
+  await device.restartApp();
+  expect(device.select(selectSession).notice).toBeNull();
 });
 
 it('signs every tab out offline, clears the cache and ignores a late response', async () => {

@@ -1,12 +1,10 @@
 import type { User } from '@putlog/domain';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SessionRefusal } from '../../services/api/httpClient';
-
-export type SignOutReason = SessionRefusal | 'requested';
+import type { SignOutNotice } from '../../services/sync/deviceRecords';
 
 type SessionState =
   | { status: 'restoring' | 'restoreFailed'; user?: undefined }
-  | { status: 'signedOut'; user?: undefined; reason: SignOutReason | null; unsentCount: number }
+  | { status: 'signedOut'; user?: undefined; notice: SignOutNotice | null }
   | { status: 'signedIn'; user: User };
 
 /** Empties every slice that holds a user's data. */

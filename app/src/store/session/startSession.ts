@@ -1,8 +1,12 @@
 import type { SessionResponse, User } from '@putlog/domain';
-import { sessionFormat } from '../../services/sync/deviceRecords';
+import { sessionFormat, signOutNoticeFormat } from '../../services/sync/deviceRecords';
 import { readDrafts } from '../../services/sync/draftStorage';
 import { readQueue } from '../../services/sync/queueStorage';
-import { CACHE_KEY_PREFIX, SESSION_KEY } from '../../services/sync/storageKeys';
+import {
+  CACHE_KEY_PREFIX,
+  SESSION_KEY,
+  SIGN_OUT_NOTICE_KEY,
+} from '../../services/sync/storageKeys';
 import { listKeys, removeKeys } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
 import { restoreClock } from '../clock/clockThunks';
@@ -45,7 +49,8 @@ export function restoreSession(): AsyncAppThunk {
             dispatch(restorePreferences()),
           ]);
           if (user) return dispatch(loadUser(user));
-          await dispatch(unloadUser(null));
+          const notice = await signOutNoticeFormat.readRecord(keyValueStore, SIGN_OUT_NOTICE_KEY);
+          await dispatch(unloadUser(notice));
           // A kill during sign-out can leave a cache without a session.
           await removeKeys(keyValueStore, await listKeys(keyValueStore, CACHE_KEY_PREFIX));
         }),
@@ -61,6 +66,7 @@ export function adoptSession({ user, accessToken, refreshToken }: SessionRespons
   return (dispatch, _getState, { keyValueStore, tokenStore }) =>
     dispatch(
       lockStorage(async () => {
+        await keyValueStore.removeItem(SIGN_OUT_NOTICE_KEY);
         if (refreshToken) await tokenStore.writeRefreshToken(refreshToken);
         await sessionFormat.writeRecord(keyValueStore, SESSION_KEY, user);
         dispatch(notifyInstances('session'));
