@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { FIXED_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
-import { Overlay } from '../overlay/Overlay';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { PhotoImage } from './PhotoImage';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewerOverlay } from './PhotoViewerOverlay';
 
 interface PhotoGridProps {
   photos: readonly Photo[];
@@ -59,9 +58,7 @@ export function PhotoGrid({
         </View>
       ))}
       {openIndex !== null && (
-        <Overlay accessibilityLabel="Photo viewer" onClose={closeViewer}>
-          <PhotoViewer photos={photos} initialIndex={openIndex} onClose={closeViewer} />
-        </Overlay>
+        <PhotoViewerOverlay photos={photos} initialIndex={openIndex} onClose={closeViewer} />
       )}
     </Row>
   );
