@@ -19,6 +19,11 @@ it.each([
   ['', true],
   ['  CAFE   john ', true],
   ["john's", true],
+  ['st johns', true],
+  ['1a', true],
+  ['1/a', true],
+  ['2/3', true],
+  ['23', false],
   ['s-01', true],
   ['100%', true],
   ['🚧', true],
@@ -26,7 +31,7 @@ it.each([
   ['.*', false],
   ['cafe tower', false],
 ])('matches the query %j: %s', (query, isMatchExpected) => {
-  const text = normalizeSearchText('St John’s Café S–01 100% 🚧');
+  const text = normalizeSearchText('St. John’s Café S–01 1/A 2/3 100% 🚧');
   expect(createSearchMatcher(query)(text)).toBe(isMatchExpected);
 });
 

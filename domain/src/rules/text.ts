@@ -5,14 +5,19 @@ export function getReferenceKey(reference: string): string {
   return reference.normalize().trim().toLowerCase();
 }
 
-/** Folds case, accents and typographic punctuation, for matching and sorting. */
-export function normalizeSearchText(text: string): string {
+/** Folds case, accents and typographic punctuation. */
+function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]/g, '')
     .replace(/[\u2018\u2019]/g, "'")
     .replace(/[\u2010-\u2015]/g, '-')
     .toLowerCase();
+}
+
+/** Also drops the punctuation that a query often omits, unless it separates a number, as in 1/2. */
+export function normalizeSearchText(text: string): string {
+  return foldText(text).replace(/['./](?!\d)/g, '');
 }
 
 /** Returns a predicate that accepts normalised text containing every word of `query`. */
@@ -39,9 +44,7 @@ export function compareCodeUnits(left: string, right: string): number {
 
 /** Returns a key whose code-unit order puts S-2 before S-10. */
 export function getNaturalSortKey(text: string): string {
-  return normalizeSearchText(text).replace(/\d+/g, (digits) =>
-    digits.padStart(NATURAL_SORT_DIGIT_COUNT, '0'),
-  );
+  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(NATURAL_SORT_DIGIT_COUNT, '0'));
 }
 
 export function sortNaturally<Item>(
