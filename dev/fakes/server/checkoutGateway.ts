@@ -1,7 +1,8 @@
 import type { CheckoutGateway } from '@putlog/server/adapters/checkoutGateway';
 import { createHostedCheckoutGateway } from '@putlog/server/adapters/hostedCheckoutGateway';
 
-export const FAKE_CHECKOUT_PATH = '/dev/checkout';
+/** The web build's service worker answers every navigation outside /api with the app. */
+export const FAKE_CHECKOUT_PATH = '/api/dev/checkout';
 export const FAKE_WEBHOOK_SECRET = `whsec_${btoa('development-only-webhook-secret')}`;
 
 /** Points "Subscribe" at the page that `registerFakeCheckoutRoutes` serves. */
