@@ -89,7 +89,7 @@ test('the project form shows errors inline, and special characters stay text', a
   await page.goto('/projects');
   await expect(getControl(page, /Riverside Block A/)).toBeVisible();
   for (const query of ['%', '_', '<b>', 'GERUST', '🏗']) {
-    await page.getByLabel('Search name, client or address').fill(query);
+    await page.getByLabel('Search name, client or site').fill(query);
     await expect(getControl(page, /Riverside Block A/)).toBeHidden();
     await expect(page.getByText(name)).toBeVisible();
   }

@@ -60,6 +60,10 @@ div[data-input-container] > input {
   contain-intrinsic-height: 1lh;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 /* This blue has a contrast of at least 3:1 against the page, card and header of both schemes. */
 :focus-visible {
   outline: 3px solid #4d82f3;

@@ -4,6 +4,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET = { regular: 48, large: 56 } as const;
+export const INPUT_HEIGHT = 52;
+/** Mobile Safari zooms the page when a field with smaller text takes focus. */
+export const INPUT_FONT_SIZE = 16;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const NARROW_CONTENT_MAX_WIDTH = 720;
 export const TAB_BAR_HEIGHT = 64;

@@ -2,3 +2,7 @@
 export function joinPhrases(phrases: readonly (string | false | null | undefined)[]): string {
   return phrases.filter(Boolean).join(' · ');
 }
+
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replace(/ /g, '\u00A0');
+}

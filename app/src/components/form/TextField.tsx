@@ -1,6 +1,13 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
-import { FONT_FAMILY, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import {
+  FONT_FAMILY,
+  INPUT_FONT_SIZE,
+  INPUT_HEIGHT,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
 import { createStylesHook, useColors } from '../../theme/useTheme';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Column } from '../ui/Flex';
@@ -99,7 +106,7 @@ export function TextField({
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
   input: {
-    minHeight: 52,
+    minHeight: INPUT_HEIGHT,
     paddingLeft: 14,
     paddingRight: 14,
     paddingVertical: SPACING.md,
@@ -109,8 +116,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: FONT_FAMILY,
-    // Mobile Safari zooms the page when a field with smaller text takes focus.
-    fontSize: 16,
+    fontSize: INPUT_FONT_SIZE,
   },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
   readOnly: { borderColor: colors.divider, backgroundColor: colors.neutral.tint },

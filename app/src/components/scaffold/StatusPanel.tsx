@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatRelativeDateTime,
   joinPhrases,
+  preventLineBreaks,
   STATUS_LABELS,
   type TimeContext,
 } from '@putlog/domain';
@@ -23,7 +24,7 @@ import { Text } from '../ui/Text';
 
 function getStatusSubtitle({ scaffold, assessment }: ScaffoldItem, now: number): string {
   const remainingMs = Date.parse(scaffold.nextDueAt ?? '') - now;
-  const duration = formatDuration(Math.abs(remainingMs)).replace(/ /g, '\u00A0');
+  const duration = preventLineBreaks(formatDuration(Math.abs(remainingMs)));
   switch (assessment.status) {
     case 'safe':
       return `Next inspection in ${duration}`;

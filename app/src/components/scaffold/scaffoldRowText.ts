@@ -5,6 +5,7 @@ import {
   formatRelativeDateTime,
   isUseProhibited,
   joinPhrases,
+  preventLineBreaks,
   type TimeContext,
 } from '@putlog/domain';
 import type { ScaffoldItem } from '../../store';
@@ -15,9 +16,10 @@ export function getDueText({ scaffold, assessment }: ScaffoldItem, context: Time
     return `Dismantled ${formatDateTime(scaffold.dismantledAt, context)}`;
   if (scaffold.nextDueAt === null) return 'Not inspected yet';
   const remainingMs = Date.parse(scaffold.nextDueAt) - context.now;
-  if (assessment.status === 'expired') return `Overdue by ${formatDuration(-remainingMs)}`;
+  const duration = preventLineBreaks(formatDuration(Math.abs(remainingMs)));
+  if (assessment.status === 'expired') return `Overdue by ${duration}`;
   return assessment.isExpiring
-    ? `Due in ${formatDuration(remainingMs)}`
+    ? `Due in ${duration}`
     : `Due ${formatDateTime(scaffold.nextDueAt, context)}`;
 }
 

@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, use } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
 import { FIXED_COLORS } from '../../theme/colors';
-import { RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../theme/tokens';
+import { INPUT_HEIGHT, RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../theme/tokens';
 import { ColorSchemeContext, createStylesHook } from '../../theme/useTheme';
 import type { DateInputProps } from '../dateInput';
 
@@ -62,7 +62,7 @@ const useStyles = createStylesHook((colors) => ({
   picker: { alignSelf: 'flex-start', minHeight: TOUCH_TARGET.regular },
   button: {
     justifyContent: 'center',
-    minHeight: TOUCH_TARGET.regular,
+    minHeight: INPUT_HEIGHT,
     paddingHorizontal: SPACING.md,
     overflow: 'hidden',
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { type ReactElement, use } from 'react';
-import { FONT_FAMILY, RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../theme/tokens';
+import { FONT_FAMILY, INPUT_FONT_SIZE, INPUT_HEIGHT, RADIUS, SPACING } from '../../theme/tokens';
 import { ColorSchemeContext, useColors } from '../../theme/useTheme';
 import type { DateInputProps } from '../dateInput';
 
@@ -22,7 +22,7 @@ export function WebDateInput({
       style={{
         boxSizing: 'border-box',
         width: '100%',
-        minHeight: TOUCH_TARGET.regular,
+        minHeight: INPUT_HEIGHT,
         paddingInline: SPACING.md,
         border: `1px solid ${colors.controlBorder}`,
         borderRadius: RADIUS.md,
@@ -30,7 +30,7 @@ export function WebDateInput({
         color: colors.text,
         colorScheme: use(ColorSchemeContext),
         fontFamily: FONT_FAMILY,
-        fontSize: TYPOGRAPHY.body.fontSize,
+        fontSize: INPUT_FONT_SIZE,
       }}
     />
   );

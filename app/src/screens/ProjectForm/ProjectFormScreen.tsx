@@ -89,6 +89,7 @@ function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: stri
           name="clientAddress"
           label="Client address"
           isOptional
+          multiline
           autoCapitalize="words"
         />
       </Card>
@@ -98,6 +99,7 @@ function ProjectEditor({ project, tagCode }: { project?: Project; tagCode?: stri
           name="address"
           label="Site address"
           isOptional
+          multiline
           hint="Shown on reports."
           autoCapitalize="words"
         />

@@ -84,7 +84,7 @@ export default function ProjectsScreen(): ReactNode {
     >
       <ReadOnlyBanner />
       <SyncBanner />
-      <SearchField label="Search name, client or address" value={query} onChangeText={setQuery} />
+      <SearchField label="Search name, client or site" value={query} onChangeText={setQuery} />
       <FilterChips<ProjectFilter>
         accessibilityLabel="Filter projects"
         value={filter}

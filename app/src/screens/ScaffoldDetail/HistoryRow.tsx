@@ -42,9 +42,9 @@ export const HistoryRow = memo(function HistoryRow({ entry, isLast }: HistoryRow
           <>
             <InspectionLink inspection={entry}>
               {summary}
-              {entry.comments !== '' && (
+              {Boolean(entry.comments || entry.actionTaken) && (
                 <Text variant="detail" numberOfLines={2}>
-                  {entry.comments}
+                  {joinPhrases([entry.comments, entry.actionTaken])}
                 </Text>
               )}
             </InspectionLink>

@@ -1,6 +1,7 @@
 import {
   formatTagCode,
   type HistoryEntry,
+  preventLineBreaks,
   RETIREMENT_REASON_LABELS,
   STATUS_LABELS,
 } from '@putlog/domain';
@@ -24,7 +25,10 @@ export function describeHistoryEntry(entry: HistoryEntry): EntryDescription {
       return {
         ...STATUS_APPEARANCE[entry.result],
         title: `Inspected: ${STATUS_LABELS[entry.result]}`,
-        details: [entry.inspectorName, `${formatTickedCount(entry.checklist)} checks`],
+        details: [
+          entry.inspectorName,
+          preventLineBreaks(`${formatTickedCount(entry.checklist)} checks`),
+        ],
       };
     case 'expired':
       return {
