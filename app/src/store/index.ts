@@ -18,11 +18,7 @@ export {
 } from './clock/timeSelectors';
 export { selectIsOnline } from './connection/connectionSlice';
 export { createAppStore } from './createAppStore';
-export {
-  selectDraft,
-  selectHasOutdatedResult,
-  selectResumableDrafts,
-} from './drafts/draftSelectors';
+export { selectDraft, selectResumableDrafts } from './drafts/draftSelectors';
 export {
   captureDraftPhotos,
   discardDraft,
@@ -30,6 +26,7 @@ export {
   removeDraftPhoto,
   updateDraft,
 } from './drafts/draftThunks';
+export { selectHasOutdatedResult } from './drafts/resultContext';
 export { saveInspection } from './drafts/saveInspection';
 export { useInspection } from './history/useInspection';
 export { type ScaffoldHistoryEntry, useScaffoldHistory } from './history/useScaffoldHistory';

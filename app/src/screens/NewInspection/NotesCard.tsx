@@ -5,7 +5,7 @@ import { Card } from '../../components/ui/Card';
 import type { DraftValues } from '../../store';
 import type { InspectionFormState } from './useInspectionForm';
 
-type TextFieldName = Exclude<keyof DraftValues, 'result' | 'checklist'>;
+type TextFieldName = Exclude<keyof DraftValues, 'result' | 'resultContext' | 'checklist'>;
 
 export function NotesCard({ form }: { form: InspectionFormState }): ReactNode {
   const { values } = form.draft;

@@ -18,11 +18,11 @@ import {
   type QueueItem,
   saveInspection,
   selectDraft,
+  selectHasOutdatedResult,
   updateDraft,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
-import { useOutdatedResultMessage } from './useOutdatedResultMessage';
 
 /** A save usually ends sooner, and a render of the form for its spinner would only delay it. */
 const SPINNER_DELAY_MS = 150;
@@ -55,8 +55,11 @@ export function useInspectionForm({
   const confirm = useConfirm();
   const showToast = useToast();
   const { haptics } = usePlatformServices();
-  const draft = useAppSelector((state) => selectDraft(state, scaffoldId));
-  const outdatedResultMessage = useOutdatedResultMessage(draft);
+  const storedDraft = useAppSelector((state) => selectDraft(state, scaffoldId));
+  const isResultOutdated = useAppSelector((state) => selectHasOutdatedResult(state, scaffoldId));
+  const draft = isResultOutdated
+    ? { ...storedDraft, values: { ...storedDraft.values, result: null } }
+    : storedDraft;
   const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
@@ -128,8 +131,9 @@ export function useInspectionForm({
         : undefined),
     updateValues,
     getFieldError: (name) =>
-      (name === 'result' && outdatedResultMessage) ||
-      shownIssues.find(({ path }) => path[0] === name)?.message,
+      name === 'result' && isResultOutdated
+        ? getErrorMessage({ code: 'RESULT_OUTDATED' })
+        : shownIssues.find(({ path }) => path[0] === name)?.message,
     capturePhotos: (source) => {
       setFailureMessage(undefined);
       setIsCapturing(true);

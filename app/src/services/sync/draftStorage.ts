@@ -14,6 +14,10 @@ const storedDraftSchema = z.object({
   scaffoldId: z.string(),
   values: z.object({
     result: inspectionResultSchema.nullable(),
+    /** When `result` was chosen, and the scaffold's last inspection that was known then. */
+    resultContext: z
+      .object({ chosenAt: z.number(), lastInspectionId: z.string().nullable() })
+      .optional(),
     checklist: checklistSchema,
     comments: z.string(),
     actionTaken: z.string(),

@@ -19,6 +19,7 @@ import { ignoreFailure } from '../ignoreFailure';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
 import { selectDraft, selectOpenDraft, selectResumableDrafts } from './draftSelectors';
 import { closeDraft, editDraft, markValuesStored, mergeStoredDraft, setDraft } from './draftsSlice';
+import { selectResultContext } from './resultContext';
 
 type DraftPhotos = Draft['photos'];
 
@@ -36,7 +37,6 @@ function persistDraft(
     dispatch(
       lockUserStorage(async (storage) => {
         if (!selectOpenDraft(getState(), scaffoldId)) return [];
-        dispatch(tickClockInMemory());
         const stored = (await readDraft(storage, scaffoldId)) ?? {
           ...createEmptyDraft(scaffoldId),
           inspectionId: createUuid(),
@@ -47,8 +47,8 @@ function persistDraft(
         const draft = { ...stored, values, photos, updatedAt: selectNow(getState()) };
         await writeDraft(storage, draft);
         const hasNewerEdits = getState().drafts.unstoredValues[scaffoldId] !== editedValues;
-        dispatch(mergeStoredDraft(draft));
         if (!hasNewerEdits) dispatch(markValuesStored(scaffoldId));
+        dispatch(mergeStoredDraft(draft));
         dispatch(notifyInstances('drafts'));
         return photos;
       }),
@@ -79,7 +79,12 @@ export function openDraft(scaffoldId: string): AppThunk<Draft> {
 export function updateDraft(scaffoldId: string, values: Partial<DraftValues>): AppThunk {
   return (dispatch, getState, { runCoalesced }) => {
     if (!selectOpenDraft(getState(), scaffoldId)) return;
-    dispatch(editDraft({ scaffoldId, values }));
+    const editedValues = { ...values };
+    if (values.result) {
+      dispatch(tickClockInMemory());
+      editedValues.resultContext = selectResultContext(getState(), scaffoldId);
+    }
+    dispatch(editDraft({ scaffoldId, values: editedValues }));
     runCoalesced(`draft/${scaffoldId}`, async () => {
       await dispatch(persistDraft(scaffoldId));
     }).catch(ignoreFailure);

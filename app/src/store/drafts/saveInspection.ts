@@ -14,8 +14,9 @@ import type { RootState } from '../rootReducer';
 import { selectScaffoldItem } from '../scaffolds/scaffoldItemSelectors';
 import { selectUser, selectWriteAccess } from '../session/sessionSelectors';
 import { lockUserStorage, notifyInstances } from '../storageAccess';
-import { selectDraft, selectHasOutdatedResult } from './draftSelectors';
+import { selectDraft } from './draftSelectors';
 import { closeDraft, markDraftSaved } from './draftsSlice';
+import { selectHasOutdatedResult } from './resultContext';
 
 function createQueueItem(
   state: RootState,
