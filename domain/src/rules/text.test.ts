@@ -24,6 +24,7 @@ it.each([
   ['1/a', true],
   ['2/3', true],
   ['23', false],
+  ['c/a', false],
   ['s-01', true],
   ['100%', true],
   ['🚧', true],

@@ -15,9 +15,9 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** Also drops the punctuation that a query often omits, unless it separates a number, as in 1/2. */
+/** Also drops what a query often omits: apostrophes, and the slash of 1/A but not of 1/2. */
 export function normalizeSearchText(text: string): string {
-  return foldText(text).replace(/['./](?!\d)/g, '');
+  return foldText(text).replace(/'|(\d)\/(?!\d)/g, '$1');
 }
 
 /** Returns a predicate that accepts normalised text containing every word of `query`. */

@@ -31,5 +31,5 @@ export function formatRejectedCount(count: number): string {
 /** Names no scaffold, because it also shows after a sign-out. Empty when `count` is 0. */
 export function formatUnsentUnsafeWarning(count: number): string {
   if (count === 0) return '';
-  return `The office has not been told about ${formatCount(count, 'Unsafe result')}. Close the ${count === 1 ? 'scaffold' : 'scaffolds'} and phone them.`;
+  return `The office has not been told about ${formatCount(count, 'Unsafe result')}. Close the ${count === 1 ? 'scaffold' : 'scaffolds'} and phone the office.`;
 }

@@ -11,6 +11,7 @@ import { listKeys, removeKeys } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
 import { restoreClock } from '../clock/clockThunks';
 import { setDraft } from '../drafts/draftsSlice';
+import { ignoreFailure } from '../ignoreFailure';
 import { restorePreferences } from '../preferences/preferenceThunks';
 import { setQueue } from '../queue/queueSlice';
 import { loadSnapshot } from '../snapshot/snapshotPersistence';
@@ -52,7 +53,9 @@ export function restoreSession(): AsyncAppThunk {
           const notice = await signOutNoticeFormat.readRecord(keyValueStore, SIGN_OUT_NOTICE_KEY);
           await dispatch(unloadUser(notice));
           // A kill during sign-out can leave a cache without a session.
-          await removeKeys(keyValueStore, await listKeys(keyValueStore, CACHE_KEY_PREFIX));
+          await listKeys(keyValueStore, CACHE_KEY_PREFIX)
+            .then((keys) => removeKeys(keyValueStore, keys))
+            .catch(ignoreFailure);
         }),
       );
     } catch {
