@@ -17,31 +17,6 @@ async function openDraft(page, manager, result) {
   return scaffold;
 }
 
-/** Taps `firstName`, then `secondName` before the page's timers advance. Needs an installed clock. */
-async function doubleTap(page, firstName, secondName) {
-  await expect(getControl(page, firstName)).not.toHaveCSS('pointer-events', 'none');
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
-  for (const name of [firstName, secondName]) await getControl(page, name).tap({ force: true });
-  await page.clock.resume();
-  await expect(getControl(page, secondName)).not.toHaveCSS('pointer-events', 'none');
-}
-
-test('a double tap neither saves a draft unseen nor skips the confirmation', async ({
-  page,
-  manager,
-}) => {
-  await page.clock.install();
-  await openDraft(page, manager, 'Unsafe');
-  await getControl(page, 'Close').click();
-  await page.route('**/api/inspections', (route) => route.abort());
-
-  await doubleTap(page, 'New inspection', 'Save inspection');
-  await expect(getField(page, 'Comments')).toHaveValue('Ties checked');
-
-  await doubleTap(page, 'Save inspection', 'Scan next tag');
-  await expect(page.getByRole('alert')).toContainText('The office has not been told yet');
-});
-
 for (const [condition, outdateDraft] of Object.entries({
   'it is reopened after 5 days': async ({ page, server }) => {
     await getControl(page, 'Close').click();

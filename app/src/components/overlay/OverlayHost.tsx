@@ -1,9 +1,11 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import {
   type OverlayEntry,
   type OverlayRegistry,
   OverlayRegistryContext,
+  type PressPoint,
   type ToastMessage,
 } from './overlayRegistry';
 import { Toast } from './Toast';
@@ -16,6 +18,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const [toastMessage, setToastMessage] = useState<ToastMessage | null>(null);
   const hideToast = useCallback(() => setToastMessage(null), []);
+  const [pressPoint, setPressPoint] = useState<PressPoint | null>(null);
+  const clearPressPoint = useCallback(() => setPressPoint(null), []);
 
   const registry = useMemo<OverlayRegistry>(
     () => ({
@@ -28,12 +32,18 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       removeOverlay: (removedId) =>
         setEntries((current) => current.filter(({ id }) => id !== removedId)),
       showToast: (text, tone = 'success') => setToastMessage({ text, tone }),
+      blockDoubleTap: setPressPoint,
     }),
     [],
   );
 
   const topEntry = entries.at(-1);
-  const toast = toastMessage && <Toast message={toastMessage} onTimeout={hideToast} />;
+  const topLayer = (
+    <>
+      {toastMessage && <Toast message={toastMessage} onTimeout={hideToast} />}
+      {pressPoint && <DoubleTapBlocker point={pressPoint} onTimeout={clearPressPoint} />}
+    </>
+  );
   return (
     <OverlayRegistryContext value={registry}>
       {children}
@@ -51,10 +61,10 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
               {entry.children}
             </View>
           ))}
-          {toast}
+          {topLayer}
         </Modal>
       ) : (
-        toast
+        topLayer
       )}
     </OverlayRegistryContext>
   );

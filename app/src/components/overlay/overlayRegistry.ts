@@ -12,11 +12,17 @@ export interface ToastMessage {
   tone: 'success' | 'danger';
 }
 
+export interface PressPoint {
+  pageX: number;
+  pageY: number;
+}
+
 export interface OverlayRegistry {
   /** Adds `entry` on top, or updates the entry that has its id. */
   setOverlay: (entry: OverlayEntry) => void;
   removeOverlay: (id: string) => void;
   showToast: (text: string, tone?: ToastMessage['tone']) => void;
+  blockDoubleTap: (point: PressPoint) => void;
 }
 
 export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);

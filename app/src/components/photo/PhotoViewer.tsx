@@ -106,6 +106,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             isIconOnly
             variant="overlay"
             size="large"
+            isRepeatable
             onPress={() => showAdjacentPhoto(-1)}
           />
           <Button
@@ -114,6 +115,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             isIconOnly
             variant="overlay"
             size="large"
+            isRepeatable
             onPress={() => showAdjacentPhoto(1)}
           />
         </Row>

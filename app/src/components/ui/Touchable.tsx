@@ -1,6 +1,7 @@
 import { useLinkProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -12,11 +13,14 @@ import {
 import type { Destination } from '../../navigation/routes';
 import { createNavigateAction } from '../../navigation/useNavigate';
 import { FIXED_COLORS } from '../../theme/colors';
+import { OverlayRegistryContext } from '../overlay/overlayRegistry';
 
 /** With `to`, a control is a link to that screen, and has its URL on the web. */
 export interface PressTarget {
   onPress?: () => void;
   to?: Destination;
+  /** Accepts both taps of a double tap. */
+  isRepeatable?: boolean;
 }
 
 export interface LinkOptions {
@@ -24,7 +28,8 @@ export interface LinkOptions {
   shouldPop?: boolean;
 }
 
-interface SurfaceProps extends Omit<PressableProps, 'style' | 'children'> {
+interface SurfaceProps
+  extends Omit<PressableProps, 'style' | 'children'>, Pick<PressTarget, 'isRepeatable'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -33,12 +38,34 @@ interface LinkProps extends SurfaceProps, LinkOptions {
   to: Destination;
 }
 
-function PressableSurface({ style, children, ...props }: SurfaceProps): ReactNode {
+function PressableSurface({
+  role = 'button',
+  isRepeatable = role !== 'button' && role !== 'link',
+  onPress,
+  style,
+  children,
+  ...props
+}: SurfaceProps): ReactNode {
+  const overlayRegistry = use(OverlayRegistryContext);
   // The native renderer knows neither aria-current nor aria-pressed.
   const isSelected =
     Platform.OS === 'web' ? undefined : Boolean(props['aria-current'] ?? props['aria-pressed']);
+
+  function handlePress(event: GestureResponderEvent): void {
+    // A press by keyboard has no point, and on the web it can be a DOM event with no `nativeEvent`.
+    const { pageX = 0, pageY = 0 } = 'nativeEvent' in event ? event.nativeEvent : {};
+    if (!isRepeatable && pageX > 0) overlayRegistry?.blockDoubleTap({ pageX, pageY });
+    onPress?.(event);
+  }
+
   return (
-    <Pressable role="button" aria-selected={isSelected} {...props} style={style}>
+    <Pressable
+      role={role}
+      aria-selected={isSelected}
+      {...props}
+      onPress={handlePress}
+      style={style}
+    >
       {({ pressed, hovered }) => (
         <>
           {children}

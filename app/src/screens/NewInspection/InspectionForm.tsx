@@ -4,7 +4,6 @@ import { FormFooter } from '../../components/form/FormFooter';
 import { Screen } from '../../components/layout/Screen';
 import { useConfirm } from '../../components/overlay/useConfirm';
 import { getScaffoldHeaderProps } from '../../components/scaffold/getScaffoldHeaderProps';
-import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import {
   discardDraft,
@@ -59,11 +58,7 @@ export function InspectionForm({ item, savedItem, onSaved }: InspectionFormProps
       {...frameProps}
       title="Inspection saved"
       contentKey="saved"
-      footer={
-        <DoubleTapGuard key="saved">
-          <SavedActions scaffoldId={scaffold.id} />
-        </DoubleTapGuard>
-      }
+      footer={<SavedActions scaffoldId={scaffold.id} />}
     >
       <SavedConfirmation item={item} savedItem={savedItem} />
     </Screen>
@@ -77,11 +72,7 @@ export function InspectionForm({ item, savedItem, onSaved }: InspectionFormProps
           : [{ label: 'Discard draft', icon: 'trash-outline', onPress: handleDiscard }]
       }
       scrollViewRef={scrollViewRef}
-      footer={
-        <DoubleTapGuard>
-          <FormFooter form={form} submitLabel="Save inspection" />
-        </DoubleTapGuard>
-      }
+      footer={<FormFooter form={form} submitLabel="Save inspection" />}
     >
       <InspectionFields scaffold={scaffold} form={form} location={location} />
     </Screen>
