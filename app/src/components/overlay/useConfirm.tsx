@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useId } from 'react';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -14,6 +15,7 @@ interface ConfirmOptions extends Pick<SheetPanelProps, 'title' | 'subtitle' | 'i
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const id = useId();
+  const navigation = useNavigation();
   const { setOverlay, removeOverlay } = useOverlayRegistry();
   useEffect(() => () => removeOverlay(id), [removeOverlay, id]);
 
@@ -21,10 +23,12 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
     ({ message, confirmLabel, cancelLabel = 'Cancel', icon = 'help-circle', ...panelProps }) =>
       new Promise((resolve) => {
         const closeDialog = (isConfirmed: boolean): void => {
+          removeBlurListener();
           removeOverlay(id);
           resolve(isConfirmed);
         };
         const cancelDialog = (): void => closeDialog(false);
+        const removeBlurListener = navigation.addListener('blur', cancelDialog);
         setOverlay({
           id,
           accessibilityLabel: panelProps.title,
@@ -50,6 +54,6 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
           ),
         });
       }),
-    [id, setOverlay, removeOverlay],
+    [id, navigation, setOverlay, removeOverlay],
   );
 }
