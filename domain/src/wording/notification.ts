@@ -5,6 +5,9 @@ import { joinPhrases } from './phrases';
 import { formatCount } from './quantity';
 import { formatDateTime, type TimeContext } from './time';
 
+export const RESCAN_INSTRUCTION =
+  'Its tag may now be on another scaffold. Scan the tag and inspect again.';
+
 interface NotificationWording {
   tone: 'danger' | 'warning';
   /** Follows the scaffold's reference, or the count "1 scaffold". */
@@ -36,7 +39,7 @@ const WORDING_BY_KIND: Record<NotificationKind, NotificationWording> = {
     tone: 'danger',
     singularPredicate: 'was inspected after dismantling',
     pluralPredicate: 'were inspected after dismantling',
-    formatDetail: () => 'Its tag may now be on another scaffold. Scan the tag and inspect again.',
+    formatDetail: () => RESCAN_INSTRUCTION,
   },
 };
 

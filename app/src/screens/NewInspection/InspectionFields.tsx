@@ -5,6 +5,7 @@ import { Banner } from '../../components/ui/Banner';
 import type { LocationResult } from '../../platform/device';
 import { selectTimeContext, useAppSelector } from '../../store';
 import { ChecklistCard } from './ChecklistCard';
+import { DismantledBanner } from './DismantledBanner';
 import { JobTitleCard } from './JobTitleCard';
 import { LocationNote } from './LocationNote';
 import { NotesCard } from './NotesCard';
@@ -32,13 +33,7 @@ export function InspectionFields({ scaffold, form, location }: InspectionFieldsP
   return (
     <>
       <ReadOnlyBanner />
-      {scaffold.status === 'dismantled' && (
-        <Banner
-          tone="danger"
-          title={`${scaffold.ref} has been dismantled`}
-          message="This inspection will join its history and change no status."
-        />
-      )}
+      <DismantledBanner scaffold={scaffold} />
       {restoredTime && (
         <Banner
           icon="create-outline"

@@ -15,6 +15,7 @@ import {
   selectQueueItems,
   useAppSelector,
 } from '../../store';
+import { DismantledBanner } from './DismantledBanner';
 
 function describeUpload(queueItem: QueueItem | undefined): ListRowProps {
   if (!queueItem)
@@ -56,6 +57,7 @@ export function SavedConfirmation({
   return (
     <>
       <StatusPanel item={item} />
+      <DismantledBanner scaffold={item.scaffold} />
       <UnsentUnsafeBanner scaffoldId={request.scaffoldId} />
       <Deferred>
         <RowGroup>
