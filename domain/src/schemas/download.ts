@@ -14,7 +14,7 @@ export type RegisterFormat = (typeof REGISTER_FORMATS)[number];
 export const PAPER_SIZES = ['A4', 'Letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
-const DATE_MESSAGE = 'Enter a full date, with a year from 2000 to 2999';
+const DATE_MESSAGE = 'Choose a date with a year from 2000 to 2999';
 const localDateSchema = z.iso.date(DATE_MESSAGE).startsWith('2', DATE_MESSAGE);
 
 /** Inclusive calendar dates in the company's time zone. */

@@ -88,7 +88,7 @@ describe('invalid input', () => {
       { ...INSPECTION, photoIds: Array(11).fill(ID) },
     ],
     ['requestTimestampSchema', 'Enter a year from 1900 to 9998', '0001-01-01T00:00:00Z'],
-    ['dateRangeSchema', 'Enter a full date, with a year from 2000 to 2999', { from: '2027-02-30' }],
+    ['dateRangeSchema', 'Choose a date with a year from 2000 to 2999', { from: '2027-02-30' }],
     [
       'dateRangeSchema',
       'Choose an end date on or after the start date',

@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { type TableColumn, TableRow } from '../ui/Table';
 import { Text } from '../ui/Text';
+import { formatAddressLine } from './formatAddressLine';
 import { formatScaffoldCounts } from './formatScaffoldCounts';
 
 export const PROJECT_COLUMNS: readonly TableColumn[] = [
@@ -34,7 +35,7 @@ export const ProjectRow = memo(function ProjectRow({ project }: { project: Proje
       </Text>
       {project.address !== '' && (
         <Text variant="detail" tone="neutral" numberOfLines={1}>
-          {project.address}
+          {formatAddressLine(project.address)}
         </Text>
       )}
     </>

@@ -1,6 +1,7 @@
 import { formatCoordinates, type Project } from '@putlog/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatAddressLine } from '../../components/project/formatAddressLine';
 import { formatInterval } from '../../components/project/formatInterval';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Flex';
@@ -13,7 +14,7 @@ export function ProjectAttributes({ project }: { project: Project }): ReactNode 
   const isWide = useIsWideLayout();
   const allAttributes: { icon: IconName; text: string | null }[] = [
     { icon: 'briefcase-outline', text: project.client },
-    { icon: 'location-outline', text: project.address },
+    { icon: 'location-outline', text: formatAddressLine(project.address) },
     { icon: 'navigate-outline', text: formatCoordinates(project) },
     {
       icon: 'repeat',

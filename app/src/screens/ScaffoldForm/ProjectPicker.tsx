@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { RadioGroup } from '../../components/form/RadioGroup';
 import { SearchField } from '../../components/form/SearchField';
+import { formatAddressLine } from '../../components/project/formatAddressLine';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -32,7 +33,7 @@ export function ProjectPicker({ value, error, onChange }: ProjectPickerProps): R
         <ListRow
           icon="business"
           title={project.name}
-          subtitle={project.address}
+          subtitle={formatAddressLine(project.address)}
           trailing={
             <Button
               label="Change"
@@ -56,7 +57,7 @@ export function ProjectPicker({ value, error, onChange }: ProjectPickerProps): R
         options={matches.slice(0, MAX_OPTION_COUNT).map(({ id, name, address }) => ({
           value: id,
           label: name,
-          description: address || undefined,
+          description: formatAddressLine(address) || undefined,
         }))}
         value={value}
         error={error}

@@ -3,6 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { SearchField } from '../../components/form/SearchField';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useRecycledKeys } from '../../components/layout/useRecycledKeys';
+import { formatAddressLine } from '../../components/project/formatAddressLine';
 import { SCAFFOLD_COLUMNS, ScaffoldRow } from '../../components/scaffold/ScaffoldRow';
 import { SyncBanner } from '../../components/status/SyncBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -26,7 +27,10 @@ const ProjectResultRow = memo(function ProjectResultRow({
     <ListRow
       icon="business"
       title={name}
-      subtitle={joinPhrases([archived ? 'Archived project' : 'Project', address])}
+      subtitle={joinPhrases([
+        archived ? 'Archived project' : 'Project',
+        formatAddressLine(address),
+      ])}
       to={{ screen: 'ProjectDetail', params: { projectId: id } }}
     />
   );
