@@ -55,11 +55,11 @@ export function useInspectionForm({
   const confirm = useConfirm();
   const showToast = useToast();
   const { haptics } = usePlatformServices();
-  const storedDraft = useAppSelector((state) => selectDraft(state, scaffoldId));
+  const rawDraft = useAppSelector((state) => selectDraft(state, scaffoldId));
   const isResultOutdated = useAppSelector((state) => selectHasOutdatedResult(state, scaffoldId));
   const draft = isResultOutdated
-    ? { ...storedDraft, values: { ...storedDraft.values, result: null } }
-    : storedDraft;
+    ? { ...rawDraft, values: { ...rawDraft.values, result: null } }
+    : rawDraft;
   const [shouldShowIssues, setShouldShowIssues] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);

@@ -70,12 +70,6 @@ export function saveInspection(
     if (!selectWriteAccess(getState()).isAllowed) {
       throw new AppError('SUBSCRIPTION_REQUIRED', 'the company has no write access');
     }
-    if (selectHasOutdatedResult(getState(), scaffoldId)) {
-      throw new AppError(
-        'RESULT_OUTDATED',
-        `the draft of scaffold ${scaffoldId} has an outdated result`,
-      );
-    }
     const freshPosition =
       position && isPositionFresh(position, deviceClock.getTime()) ? position : null;
 
@@ -84,6 +78,12 @@ export function saveInspection(
         const repeatedItem = getState().drafts.savedItems[scaffoldId];
         if (repeatedItem) return repeatedItem;
         const stored = await readDraft(storage, scaffoldId);
+        if (selectHasOutdatedResult(getState(), scaffoldId)) {
+          throw new AppError(
+            'RESULT_OUTDATED',
+            `the draft of scaffold ${scaffoldId} has an outdated result`,
+          );
+        }
         const draft = {
           ...selectDraft(getState(), scaffoldId),
           inspectionId: stored?.inspectionId ?? createUuid(),
