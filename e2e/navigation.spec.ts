@@ -81,3 +81,22 @@ test('a history entry from before a sign-up or sign-out takes the URL of the scr
     await expectScreen('/sign-in', 'Sign in');
   }
 });
+
+test('a confirmation dialog closes when Forward opens another screen', async ({
+  page,
+  manager,
+}) => {
+  const scaffold = await createScaffold(manager);
+  await signIn(page, manager, `/scaffolds/${scaffold.id}`);
+  await getControl(page, 'New inspection').click();
+  await expect(page).toHaveURL(/inspect$/);
+  await page.goBack();
+  await getControl(page, 'More actions').click();
+  await getControl(page, /^Mark dismantled/).click();
+  await expect(page.getByText('Mark S-01 dismantled?')).toBeVisible();
+
+  await page.goForward();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getControl(page, 'Save inspection')).toBeVisible();
+});

@@ -72,7 +72,9 @@ export async function renderApp(phone) {
 
 export async function pressControl(name) {
   const control = await screen.findByRole(/^(button|link|radio)$/, { name });
-  await act(async () => fireEvent.press(control, { nativeEvent: {}, preventDefault() {} }));
+  await act(async () =>
+    fireEvent.press(control, { nativeEvent: { pageX: 1, pageY: 1 }, preventDefault() {} }),
+  );
 }
 
 export async function fillField(label, text) {

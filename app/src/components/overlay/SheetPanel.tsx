@@ -10,6 +10,7 @@ import { Column, Row } from '../ui/Flex';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { useOverlayRegistry } from './overlayRegistry';
 
 const ENTRANCE_DURATION_MS = 140;
 
@@ -34,6 +35,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const { blockDoubleTap } = useOverlayRegistry();
   const [translateY] = useState(() => new Animated.Value(SPACING.xl));
 
   useEffect(() => {
@@ -58,7 +60,10 @@ export function SheetPanel({
       <View
         style={styles.backdrop}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={({ nativeEvent: { pageX, pageY } }) => {
+          blockDoubleTap({ pageX, pageY });
+          onClose();
+        }}
       />
       <Animated.View
         style={[styles.panel, isWide && styles.widePanel, { transform: [{ translateY }] }]}

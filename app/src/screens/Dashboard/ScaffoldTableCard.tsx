@@ -44,6 +44,7 @@ function PagedTable({ items }: { items: readonly ScaffoldItem[] }): ReactNode {
             label="Previous page"
             icon="chevron-back"
             isIconOnly
+            isRepeatable
             variant="outlined"
             isDisabled={pageIndex === 0}
             onPress={() => setRequestedPageIndex(pageIndex - 1)}
@@ -52,6 +53,7 @@ function PagedTable({ items }: { items: readonly ScaffoldItem[] }): ReactNode {
             label="Next page"
             icon="chevron-forward"
             isIconOnly
+            isRepeatable
             variant="outlined"
             isDisabled={pageIndex === lastPageIndex}
             onPress={() => setRequestedPageIndex(pageIndex + 1)}
