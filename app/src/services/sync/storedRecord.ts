@@ -31,3 +31,7 @@ export async function listKeys(store: KeyValueStore, prefix: string): Promise<st
 export async function removeKeys(store: KeyValueStore, keys: string[]): Promise<void> {
   await Promise.all(keys.map((key) => store.removeItem(key)));
 }
+
+export async function removeKeysWithPrefix(store: KeyValueStore, prefix: string): Promise<void> {
+  await removeKeys(store, await listKeys(store, prefix));
+}

@@ -5,7 +5,7 @@ import {
   signOutNoticeFormat,
 } from '../../services/sync/deviceRecords';
 import { getCacheKey, SESSION_KEY, SIGN_OUT_NOTICE_KEY } from '../../services/sync/storageKeys';
-import { listKeys, removeKeys } from '../../services/sync/storedRecord';
+import { removeKeysWithPrefix } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
 import { ignoreFailure } from '../ignoreFailure';
 import { selectQueueCounts } from '../queue/queueSelectors';
@@ -22,7 +22,7 @@ export function unloadUser(notice: SignOutNotice | null): AsyncAppThunk {
     if (!userId) return;
     dispatch(resetUserData());
     dispatch(baseApi.util.resetApiState());
-    await removeKeys(keyValueStore, await listKeys(keyValueStore, getCacheKey(userId)));
+    await removeKeysWithPrefix(keyValueStore, getCacheKey(userId));
   };
 }
 

@@ -7,7 +7,7 @@ import {
   SESSION_KEY,
   SIGN_OUT_NOTICE_KEY,
 } from '../../services/sync/storageKeys';
-import { listKeys, removeKeys } from '../../services/sync/storedRecord';
+import { removeKeysWithPrefix } from '../../services/sync/storedRecord';
 import type { AsyncAppThunk } from '../AppThunk';
 import { restoreClock } from '../clock/clockThunks';
 import { setDraft } from '../drafts/draftsSlice';
@@ -53,9 +53,7 @@ export function restoreSession(): AsyncAppThunk {
           const notice = await signOutNoticeFormat.readRecord(keyValueStore, SIGN_OUT_NOTICE_KEY);
           await dispatch(unloadUser(notice));
           // A kill during sign-out can leave a cache without a session.
-          await listKeys(keyValueStore, CACHE_KEY_PREFIX)
-            .then((keys) => removeKeys(keyValueStore, keys))
-            .catch(ignoreFailure);
+          await removeKeysWithPrefix(keyValueStore, CACHE_KEY_PREFIX).catch(ignoreFailure);
         }),
       );
     } catch {
